@@ -1,0 +1,34 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
+};
+
+/** Returns the project that runs `*.test.tsx` files under the React Native preset of `platform`. */
+function createPlatformProject(platform) {
+  // Without `supportsReactCompiler`, tests would run components that the compiler has not seen.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
+    moduleNameMapper,
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      moduleNameMapper,
+      setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

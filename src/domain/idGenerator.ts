@@ -1,0 +1,2 @@
+/** Returns a new, globally unique record id. */
+export type IdGenerator = () => string;

@@ -1,0 +1,118 @@
+import Big from 'big.js';
+
+import { getOrCreate } from './cache';
+import { getCurrency, type CurrencyCode } from './currency';
+import type { DecimalString } from './decimal';
+import type { MinorUnits } from './money';
+
+export type Discount =
+  { type: 'fixed'; amount: MinorUnits } | { type: 'percent'; rate: DecimalString };
+
+export type Deposit = { type: 'none' } | Discount;
+
+export interface PricedLine {
+  quantity: DecimalString;
+  unitPrice: DecimalString;
+  taxRate: DecimalString;
+  discount: Discount;
+}
+
+export interface Pricing {
+  currency: CurrencyCode;
+  pricesIncludeTax: boolean;
+}
+
+export interface LineTotals {
+  taxRate: DecimalString;
+  discount: MinorUnits;
+  /** Quantity × unit price − discount: gross when prices include tax, otherwise equal to `net`. */
+  amount: MinorUnits;
+  net: MinorUnits;
+  tax: MinorUnits;
+}
+
+export interface TaxGroup {
+  taxRate: DecimalString;
+  net: MinorUnits;
+  tax: MinorUnits;
+}
+
+export interface DocumentTotals {
+  lines: LineTotals[];
+  /** One group for each distinct rate, the highest rate first. */
+  taxGroups: TaxGroup[];
+  /** The sum of the line nets. */
+  subtotal: MinorUnits;
+  tax: MinorUnits;
+  total: MinorUnits;
+}
+
+const ONE_PERCENT = new Big('0.01');
+
+function roundToMinorUnits(value: Big): MinorUnits {
+  return value.round(0, Big.roundHalfUp).toNumber();
+}
+
+/** Returns `rate` percent of `amount`, rounded half up to a minor unit. */
+function calculatePercentage(amount: MinorUnits, rate: DecimalString): MinorUnits {
+  return roundToMinorUnits(ONE_PERCENT.times(rate).times(amount));
+}
+
+/** Returns the tax that `grossAmount` contains at `taxRate`, rounded half up to a minor unit. */
+function calculateIncludedTax(grossAmount: MinorUnits, taxRate: DecimalString): MinorUnits {
+  return roundToMinorUnits(new Big(grossAmount).times(taxRate).div(new Big(taxRate).plus(100)));
+}
+
+/** Returns the part of `baseAmount` that a discount or a deposit stands for. */
+export function calculatePortion(baseAmount: MinorUnits, portion: Discount | Deposit): MinorUnits {
+  switch (portion.type) {
+    case 'none':
+      return 0;
+    case 'fixed':
+      return portion.amount;
+    case 'percent':
+      return calculatePercentage(baseAmount, portion.rate);
+  }
+}
+
+/** A fixed discount above quantity × unit price gives a negative `amount`, which is invalid. */
+export function calculateLineTotals(line: PricedLine, pricing: Pricing): LineTotals {
+  const { fractionDigits } = getCurrency(pricing.currency);
+  const unitPriceInMinorUnits = new Big(`${line.unitPrice}e${fractionDigits}`);
+  const undiscountedAmount = roundToMinorUnits(unitPriceInMinorUnits.times(line.quantity));
+  const discount = calculatePortion(undiscountedAmount, line.discount);
+  const amount = undiscountedAmount - discount;
+
+  const { taxRate } = line;
+  if (pricing.pricesIncludeTax) {
+    const tax = calculateIncludedTax(amount, taxRate);
+    return { taxRate, discount, amount, net: amount - tax, tax };
+  }
+  return { taxRate, discount, amount, net: amount, tax: calculatePercentage(amount, taxRate) };
+}
+
+export function sumLineTotals(lines: LineTotals[]): DocumentTotals {
+  const groupsByRate = new Map<number, TaxGroup>();
+  let subtotal = 0;
+  let tax = 0;
+  for (const line of lines) {
+    const { taxRate } = line;
+    // The numeric key puts `20` and `20.0` in one group.
+    const group = getOrCreate(groupsByRate, Number(taxRate), () => ({ taxRate, net: 0, tax: 0 }));
+    group.net += line.net;
+    group.tax += line.tax;
+    subtotal += line.net;
+    tax += line.tax;
+  }
+  const taxGroups = [...groupsByRate.values()].sort(
+    (first, second) => Number(second.taxRate) - Number(first.taxRate),
+  );
+  return { lines, taxGroups, subtotal, tax, total: subtotal + tax };
+}
+
+/** Rounds each line's net and tax to minor units, then sums them. */
+export function calculateDocumentTotals(
+  document: Pricing & { lines: readonly PricedLine[] },
+): DocumentTotals {
+  return sumLineTotals(document.lines.map((line) => calculateLineTotals(line, document)));
+}
