@@ -1,0 +1,61 @@
+import { addDays } from 'date-fns/addDays';
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import { TextInput } from 'react-native';
+
+import { countDaysBetween, toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
+import type { Clock } from '@/domain/clock';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+import type { Services } from '@/services/services';
+
+import { createDevSubscriptionService } from '../createDevSubscriptionService';
+import { SUBSCRIPTION_MODES } from '../fakeSubscriptionService';
+import { loadSampleData } from '../loadSampleData';
+import { browserDatabaseFiles } from './browserDatabaseFiles';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileExporter } from './browserFileExporter';
+import { browserFilePicker } from './browserFilePicker';
+import { browserImageStore } from './browserImageStore';
+import { browserPrinter } from './browserPrinter';
+import { browserTemporaryFiles } from './browserTemporaryFiles';
+import { BrowserWebView } from './BrowserWebView';
+import { NEW_FILE_NAME } from './sqliteFiles';
+
+/** Returns a running clock that starts on `today`, at the real time of day. */
+function createOffsetClock(today: CalendarDate): Clock {
+  const offsetDayCount = countDaysBetween(toCalendarDate(new Date()), today);
+  return { getCurrentTime: () => addDays(new Date(), offsetDayCount) };
+}
+
+/** Resolves with the preview's services, set up by the URL's `today`, `subscription` and `seed`. */
+export async function setUpBrowserServices(): Promise<Services> {
+  // BottomSheetTextInput calls this on blur, and react-native-web has it only under its old name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  // `VACUUM INTO` refuses a file that an interrupted backup has left behind.
+  await deleteDatabaseAsync(NEW_FILE_NAME);
+
+  const query = new URLSearchParams(location.search);
+  const deviceServices = createDeviceServices();
+
+  const today = query.get('today');
+  const clock = today === null ? deviceServices.clock : createOffsetClock(today);
+
+  const subscription = createDevSubscriptionService(clock, location.origin);
+  const requestedMode = SUBSCRIPTION_MODES.find((mode) => mode === query.get('subscription'));
+  if (requestedMode) subscription.setMode(requestedMode);
+
+  const services: Services = {
+    ...deviceServices,
+    clock,
+    subscription,
+    databaseFiles: browserDatabaseFiles,
+    printer: browserPrinter,
+    fileExporter: browserFileExporter,
+    filePicker: browserFilePicker,
+    temporaryFiles: browserTemporaryFiles,
+    imageStore: browserImageStore,
+    views: { DatePicker: BrowserDatePicker, WebView: BrowserWebView },
+  };
+  if (query.get('seed') === 'demo') await loadSampleData(services);
+  return services;
+}
