@@ -5,7 +5,7 @@ import { isCurrencyMark } from './currencyMarks';
 /** The headers recognised for each field. Where a file has several, the earliest alias is read. */
 export type ColumnAliases<Field extends string> = Record<Field, string[]>;
 
-export interface Column {
+interface Column {
   index: number;
   /** As the file spells it. */
   header: string;
