@@ -8,12 +8,12 @@ const { primaryColor } = require('../app.json').expo;
 
 const MARK_PATH = require.resolve('../assets/mark.svg');
 
-// Android can crop an adaptive icon to a circle of 61% of its side, and a splash image to 67%.
+// Android's safe circle is 66 of the adaptive icon's 108 dp, and 192 of the splash's 200 dp.
 const IMAGES = [
   { fileName: 'mark.png', sidePixels: 256, markPercent: 100, background: 'none' },
-  { fileName: 'icon.png', sidePixels: 1024, markPercent: 68, background: primaryColor },
+  { fileName: 'icon.png', sidePixels: 1024, markPercent: 74, background: primaryColor },
   { fileName: 'adaptive-icon.png', sidePixels: 1024, markPercent: 46, background: 'none' },
-  { fileName: 'splash.png', sidePixels: 1024, markPercent: 56, background: 'none' },
+  { fileName: 'splash.png', sidePixels: 1024, markPercent: 70, background: 'none' },
 ];
 
 async function renderIcons(executablePath) {
