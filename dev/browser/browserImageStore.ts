@@ -2,22 +2,18 @@ import { randomUUID } from 'expo-crypto';
 
 import { createImagePath, isImagePath, type ImagePath } from '@/domain/imagePath';
 import { convertToPng } from '@/services/device/convertToPng';
+import { validateImagePath } from '@/services/device/deviceImageStore';
 import type { ImageStore } from '@/services/imageStore';
 
 import { createObjectUrl } from './browserTemporaryFiles';
 import { encodeBase64, fetchBytes } from './bytes';
 
-function getStorageKey(path: ImagePath): string {
-  if (!isImagePath(path)) throw new RangeError(`path must be an image path, received ${path}`);
-  return path;
-}
-
 async function readDataUri(path: ImagePath): Promise<string | null> {
-  return localStorage.getItem(getStorageKey(path));
+  return localStorage.getItem(validateImagePath(path));
 }
 
 async function writeBytes(path: ImagePath, bytes: Uint8Array): Promise<void> {
-  localStorage.setItem(getStorageKey(path), `data:image/png;base64,${encodeBase64(bytes)}`);
+  localStorage.setItem(validateImagePath(path), `data:image/png;base64,${encodeBase64(bytes)}`);
 }
 
 export const browserImageStore: ImageStore = {
@@ -35,5 +31,5 @@ export const browserImageStore: ImageStore = {
   },
   writeBytes,
   listPaths: async () => Object.keys(localStorage).filter(isImagePath),
-  deleteImage: async (path) => localStorage.removeItem(getStorageKey(path)),
+  deleteImage: async (path) => localStorage.removeItem(validateImagePath(path)),
 };

@@ -26,7 +26,7 @@ dt {
 
 dl {
   display: grid;
-  grid-template-columns: auto 1fr;
+  grid-template-columns: 1fr auto;
   gap: 12px 16px;
   padding: 16px;
   border: 1px solid var(--border);
@@ -38,7 +38,6 @@ dd {
   margin: 0;
   font-weight: 600;
   text-align: end;
-  overflow-wrap: anywhere;
 }
 
 button {

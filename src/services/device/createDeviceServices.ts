@@ -5,8 +5,8 @@ import { WebView } from 'react-native-webview';
 
 import type { Services } from '../services';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { androidFileExporter } from './androidFileExporter';
 import { deviceDatabaseFiles } from './deviceDatabaseFiles';
-import { deviceFileExporter } from './deviceFileExporter';
 import { deviceFilePicker } from './deviceFilePicker';
 import { deviceImageStore } from './deviceImageStore';
 import { createDeviceKeyValueStore } from './deviceKeyValueStore';
@@ -15,8 +15,10 @@ import { deviceSystemLinks } from './deviceSystemLinks';
 import { deviceTemporaryFiles } from './deviceTemporaryFiles';
 import { getDeviceLocale } from './getDeviceLocale';
 import { IosDatePicker } from './IosDatePicker';
+import { iosFileExporter } from './iosFileExporter';
 
 export function createDeviceServices(): Omit<Services, 'subscription'> {
+  const isIos = Platform.OS === 'ios';
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     databaseFiles: deviceDatabaseFiles,
@@ -25,11 +27,11 @@ export function createDeviceServices(): Omit<Services, 'subscription'> {
     generateId: randomUUID,
     locale: getDeviceLocale(),
     printer: createDevicePrinter(),
-    fileExporter: deviceFileExporter,
+    fileExporter: isIos ? iosFileExporter : androidFileExporter,
     filePicker: deviceFilePicker,
     temporaryFiles: deviceTemporaryFiles,
     imageStore: deviceImageStore,
     systemLinks: deviceSystemLinks,
-    views: { DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker, WebView },
+    views: { DatePicker: isIos ? IosDatePicker : AndroidDatePicker, WebView },
   };
 }

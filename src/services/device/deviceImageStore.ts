@@ -7,9 +7,14 @@ import type { ImageStore } from '../imageStore';
 import { convertToPng } from './convertToPng';
 import { createTemporaryUri } from './deviceTemporaryFiles';
 
-function getImageFile(path: ImagePath): File {
+/** Returns `path`, or throws when `isImagePath` is false. A path can come from a backup file. */
+export function validateImagePath(path: string): ImagePath {
   if (!isImagePath(path)) throw new RangeError(`path must be an image path, received ${path}`);
-  return new File(Paths.document, path);
+  return path;
+}
+
+function getImageFile(path: ImagePath): File {
+  return new File(Paths.document, validateImagePath(path));
 }
 
 /** Images enter the store by a move, so that a failed write never leaves part of one at `path`. */

@@ -17,6 +17,7 @@ export function createTemporaryUri(fileName: string): string {
 
 async function writeText(fileName: string, text: string): Promise<string> {
   const uri = createTemporaryUri(fileName);
+  // Encoded here, so that no native string conversion can drop a leading byte order mark.
   new File(uri).write(new TextEncoder().encode(text));
   return uri;
 }
