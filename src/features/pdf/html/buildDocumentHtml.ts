@@ -1,10 +1,13 @@
-import { getDocumentLocale, type BillingDocument, type TemplateId } from '@/domain/document';
-import { formatCurrencyAmount } from '@/domain/money';
+import type { BillingDocument, TemplateId } from '@/domain/document';
 import type { PaperSize } from '@/domain/paperSize';
 import type { PdfFont } from '@/services/printer';
 
-import { html } from './markup';
+import { createDocumentContent } from './content/documentContent';
+import { markup } from './markup';
 import { getPreviewSize } from './pageBox';
+import { renderPages } from './renderPages';
+import { createStylesheet } from './stylesheet';
+import { TEMPLATES_BY_ID } from '../templates/templatesById';
 
 export interface DocumentHtmlRequest {
   document: BillingDocument;
@@ -16,32 +19,23 @@ export interface DocumentHtmlRequest {
   fonts: PdfFont[];
 }
 
-/** Returns the HTML that is both previewed and printed. */
+const CONTENT_SECURITY_POLICY =
+  "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:";
+
+/** Returns the paginated HTML that is both previewed and printed. It depends only on `request`. */
 export function buildDocumentHtml(request: DocumentHtmlRequest): string {
-  const { document } = request;
-  const title = `${document.kind === 'invoice' ? 'Invoice' : 'Estimate'} ${document.number}`;
-  const formatAmount = (amount: number): string =>
-    formatCurrencyAmount(amount, document.currency, getDocumentLocale(document));
-  const paragraphs = [
-    title,
-    document.businessSnapshot.name,
-    document.clientSnapshot.name,
-    document.clientSnapshot.address ?? '',
-    ...document.lines.map((line) => line.description),
-    `Total ${formatAmount(document.total)}`,
-    document.paid > 0 ? `Amount paid ${formatAmount(document.paid)}` : '',
-    document.paid > 0 ? `Balance due ${formatAmount(document.balance)}` : '',
-    request.showsBranding ? 'Made with Billwren' : '',
-  ];
-  return html`<!doctype html>
-    <html lang="${document.language}">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=${getPreviewSize(request.paperSize).width}" />
-        <title>${title}</title>
-      </head>
-      <body>
-        ${paragraphs.map((text) => html`<p>${text}</p>`)}
-      </body>
-    </html>`.source;
+  const template = TEMPLATES_BY_ID[request.templateId];
+  const content = createDocumentContent(request.document, request);
+  return markup`<!doctype html>
+<html lang="${request.document.language}">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
+<meta name="viewport" content="width=${getPreviewSize(request.paperSize).width}">
+<meta name="format-detection" content="telephone=no, date=no, address=no, email=no">
+<title>${content.title} ${content.number}</title>
+<style>${createStylesheet(request.fonts, template.css)}</style>
+</head>
+<body>${renderPages(content, template, request)}</body>
+</html>`.source;
 }

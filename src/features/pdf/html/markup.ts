@@ -1,28 +1,36 @@
-/** HTML that is safe to insert, because `html` escaped every string in it. */
+/** HTML that is safe to insert, because `markup` escaped every string in it. */
 export interface Markup {
   readonly source: string;
 }
 
-type Interpolation = string | number | Markup | readonly Markup[] | null;
+type Interpolation = string | number | Markup | null;
 
-const SPECIAL_CHARACTERS = /[&<>"']/g;
-
-function escapeCharacter(character: string): string {
-  return `&#${character.charCodeAt(0)};`;
+// On a large data URI, four substring searches are much faster than one regular expression.
+function escapeHtml(text: string): string {
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;')
+    .replaceAll('"', '&quot;');
 }
 
-function serializeInterpolation(value: Interpolation | undefined): string {
-  if (typeof value === 'string') return value.replace(SPECIAL_CHARACTERS, escapeCharacter);
-  if (typeof value === 'number') return String(value);
-  if (!value) return '';
-  return 'source' in value ? value.source : value.map((markup) => markup.source).join('');
-}
-
-/** A template tag that escapes strings, inserts markup unchanged and omits null. */
-export function html(literals: TemplateStringsArray, ...values: Interpolation[]): Markup {
+/**
+ * A template tag that escapes strings, inserts markup unchanged and omits null. Attribute values
+ * need double quotes. Prettier would add whitespace to the text of a tag named `html`.
+ */
+export function markup(literals: TemplateStringsArray, ...values: Interpolation[]): Markup {
   let source = '';
   for (let index = 0; index < literals.length; index += 1) {
-    source += literals[index] + serializeInterpolation(values[index]);
+    const value = values[index];
+    source += literals[index];
+    if (typeof value === 'string') source += escapeHtml(value);
+    else if (typeof value === 'number') source += value;
+    else if (value) source += value.source;
   }
   return { source };
+}
+
+export function joinMarkup(parts: readonly Markup[]): Markup {
+  // `Array.join` would copy the embedded fonts and images at every level of nesting.
+  return { source: parts.reduce((source, part) => source + part.source, '') };
 }
