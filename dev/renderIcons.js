@@ -1,4 +1,4 @@
-// Renders the PNG files in assets/ from assets/mark.svg: `node dev/renderIcons.js <chromium path>`.
+// Renders assets/*.png from assets/mark.svg: `npm run render:icons -w dev -- <Chromium path>`.
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
