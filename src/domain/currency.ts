@@ -1,4 +1,4 @@
-import isoCurrencies from 'currency-codes/data';
+import { data as isoCurrencies } from 'currency-codes';
 
 /** An ISO 4217 alphabetic code, such as `EUR`. */
 export type CurrencyCode = string;

@@ -11,6 +11,11 @@ export type DocumentKind = 'invoice' | 'estimate';
 export type InvoiceStatus = 'unpaid' | 'partPaid' | 'paid' | 'overdue';
 export type DocumentStatus = InvoiceStatus | 'open' | 'expired' | 'converted';
 
+export const DOCUMENT_KIND_NAMES: Record<DocumentKind, string> = {
+  invoice: 'Invoice',
+  estimate: 'Estimate',
+};
+
 export const DOCUMENT_STATUS_NAMES: Record<DocumentStatus, string> = {
   unpaid: 'Unpaid',
   partPaid: 'Part-paid',

@@ -11,3 +11,11 @@ export interface Entitlement {
   lastCheckedAt: Timestamp | null;
   exportsUsed: number;
 }
+
+/** What an `Entitlement` allows at one moment. */
+export interface PremiumAccess extends Pick<Entitlement, 'plan' | 'expiresAt'> {
+  isPremium: boolean;
+  /** Premium is past `expiresAt`, and holds only until the store can be reached. */
+  isInGracePeriod: boolean;
+  freeExportsLeft: number;
+}

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import type { BusinessProfile } from './business';
 import type { CurrencyCode } from './currency';
 import type { DecimalString } from './decimal';
 import { LIMITS } from './limits';
@@ -13,6 +14,16 @@ export interface Item {
   unit: string | null;
   taxRate: DecimalString;
   currency: CurrencyCode;
+}
+
+export function getItemDefaults(
+  profile: BusinessProfile,
+): Pick<Item, 'currency' | 'taxRate' | 'priceIncludesTax'> {
+  return {
+    currency: profile.defaultCurrency,
+    taxRate: profile.chargesTax ? profile.defaultTaxRate : '0',
+    priceIncludesTax: profile.chargesTax && profile.defaultPricesIncludeTax,
+  };
 }
 
 /** Returns the item's unit price for a document whose prices do or do not include tax. */

@@ -2,7 +2,12 @@ import Big from 'big.js';
 
 import { getOrCreate } from './cache';
 import { getCurrency, type CurrencyCode } from './currency';
-import { countFractionDigits, type DecimalString } from './decimal';
+import {
+  countFractionDigits,
+  formatDecimalInput,
+  type DecimalSeparator,
+  type DecimalString,
+} from './decimal';
 
 /** An integer count of a currency's smallest unit, such as cents. */
 export type MinorUnits = number;
@@ -75,4 +80,22 @@ export function formatUnitPrice(
 /** Formats a quantity or a rate with the grouping and decimal separator of `locale`. */
 export function formatDecimal(value: DecimalString, locale: string): string {
   return formatNumber(Number(value), countFractionDigits(value), locale);
+}
+
+/** Returns the field text for `amount`. */
+export function formatAmountInput(
+  amount: MinorUnits,
+  currency: CurrencyCode,
+  decimalSeparator: DecimalSeparator,
+): string {
+  return formatDecimalInput(toMajorUnits(amount, currency), decimalSeparator);
+}
+
+/** Returns the field text for `unitPrice`, with at least the currency's fraction digits. */
+export function formatUnitPriceInput(
+  unitPrice: DecimalString,
+  currency: CurrencyCode,
+  decimalSeparator: DecimalSeparator,
+): string {
+  return formatDecimalInput(unitPrice, decimalSeparator, getCurrency(currency).fractionDigits);
 }

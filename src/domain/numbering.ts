@@ -1,5 +1,11 @@
 const SEQUENCE_DIGIT_COUNT = 4;
 
+/** The profile fields that number each kind of document. */
+export const NUMBERING_FIELDS = {
+  invoice: { prefix: 'invoicePrefix', sequence: 'nextInvoiceSeq' },
+  estimate: { prefix: 'estimatePrefix', sequence: 'nextEstimateSeq' },
+} as const;
+
 export function formatDocumentNumber(prefix: string, sequence: number): string {
   return prefix + String(sequence).padStart(SEQUENCE_DIGIT_COUNT, '0');
 }
