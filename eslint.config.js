@@ -13,6 +13,7 @@ const IMPORT_LAYERS = [
   ['features/payment', 'features/client', 'features/item'],
   ['features/business', 'features/subscription'],
   ['components'],
+  ['hooks'],
   ['stores'],
   ['services'],
   ['storage'],

@@ -14,3 +14,5 @@ export interface FileExporter {
   saveFile: (file: ExportFile) => Promise<ExportOutcome>;
   shareText: (text: { subject: string; message: string }) => Promise<ExportOutcome>;
 }
+
+export type FileExportMethod = 'shareFile' | 'saveFile';

@@ -9,6 +9,7 @@ import type { ImageStore } from './imageStore';
 import type { KeyValueStore } from './keyValueStore';
 import type { NativeViews } from './nativeViews';
 import type { Printer } from './printer';
+import type { RestorePointStore } from './restorePointStore';
 import type { SubscriptionService } from './subscriptionService';
 import type { SystemLinks } from './systemLinks';
 import type { TemporaryFiles } from './temporaryFiles';
@@ -26,6 +27,7 @@ export interface Services {
   filePicker: FilePicker;
   temporaryFiles: TemporaryFiles;
   imageStore: ImageStore;
+  restorePointStore: RestorePointStore;
   systemLinks: SystemLinks;
   subscription: SubscriptionService;
   views: NativeViews;

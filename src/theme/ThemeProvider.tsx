@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, use, useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { darkColors, lightColors, type ThemeColors } from './colors';
 
@@ -26,6 +26,11 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
   const systemColorScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemColorScheme : preference) === 'dark';
   const theme = isDark ? DARK_THEME : LIGHT_THEME;
+
+  // Themes the native date picker, keyboard and share sheet.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   useEffect(() => {
     setBackgroundColorAsync(theme.colors.background).catch(console.warn);

@@ -1,3 +1,5 @@
+import type { AgeBucket } from '@/domain/outstanding';
+
 import { palette } from './palette';
 
 export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'neutral' | 'premium';
@@ -68,4 +70,21 @@ export const darkColors: ThemeColors = {
   neutralTint: palette.slate700,
   premium: palette.violet400,
   premiumTint: palette.violet950,
+};
+
+export const ageBucketColors: Record<'light' | 'dark', Record<AgeBucket, string>> = {
+  light: {
+    notDue: palette.blue700,
+    days1To30: palette.amber600,
+    days31To60: palette.red500,
+    days61To90: palette.red700,
+    over90Days: palette.red900,
+  },
+  dark: {
+    notDue: palette.blue400,
+    days1To30: palette.amber400,
+    days31To60: palette.amber600,
+    days61To90: palette.red400,
+    over90Days: palette.red500,
+  },
 };

@@ -4,6 +4,8 @@ export const radii = { control: 12, card: 16, pill: 999 } as const;
 
 export const sizes = { touchTarget: 44, control: 48, floatingButton: 56 } as const;
 
+export const floatingShadow = '0 4px 12px rgba(7, 11, 20, 0.25)';
+
 export const fontFamilies = {
   regular: 'IBMPlexSans_400Regular',
   semibold: 'IBMPlexSans_600SemiBold',
@@ -20,3 +22,6 @@ export const typography = {
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
 } as const;
+
+/** Has no line height, which iOS misaligns in a single-line input. */
+export const inputTypography = { fontFamily: fontFamilies.regular, fontSize: 16 } as const;

@@ -11,6 +11,7 @@ import { deviceFilePicker } from './deviceFilePicker';
 import { deviceImageStore } from './deviceImageStore';
 import { createDeviceKeyValueStore } from './deviceKeyValueStore';
 import { createDevicePrinter } from './devicePrinter';
+import { deviceRestorePointStore } from './deviceRestorePointStore';
 import { deviceSystemLinks } from './deviceSystemLinks';
 import { deviceTemporaryFiles } from './deviceTemporaryFiles';
 import { getDeviceLocale } from './getDeviceLocale';
@@ -31,6 +32,7 @@ export function createDeviceServices(): Omit<Services, 'subscription'> {
     filePicker: deviceFilePicker,
     temporaryFiles: deviceTemporaryFiles,
     imageStore: deviceImageStore,
+    restorePointStore: deviceRestorePointStore,
     systemLinks: deviceSystemLinks,
     views: { DatePicker: isIos ? IosDatePicker : AndroidDatePicker, WebView },
   };

@@ -1,0 +1,24 @@
+import { createContext, use, type Context } from 'react';
+
+import type { StorageContext } from '@/storage/storageContext';
+
+import type { Services } from './services';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+/** Provided once the database is open and migrated. */
+export const OpenStorageContext = createContext<StorageContext | null>(null);
+
+export function useRequiredContext<Value>(context: Context<Value | null>, name: string): Value {
+  const value = use(context);
+  if (value === null) throw new Error(`${name} has no provider above this component`);
+  return value;
+}
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
+
+export function useStorage(): StorageContext {
+  return useRequiredContext(OpenStorageContext, 'OpenStorageContext');
+}
