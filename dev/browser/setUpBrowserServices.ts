@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 import { countDaysBetween, toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
 import type { Clock } from '@/domain/clock';
@@ -16,6 +16,7 @@ import { browserFileExporter } from './browserFileExporter';
 import { browserFilePicker } from './browserFilePicker';
 import { browserImageStore } from './browserImageStore';
 import { browserPrinter } from './browserPrinter';
+import { browserRestorePointStore } from './browserRestorePointStore';
 import { browserTemporaryFiles } from './browserTemporaryFiles';
 import { BrowserWebView } from './BrowserWebView';
 import { NEW_FILE_NAME } from './sqliteFiles';
@@ -30,6 +31,9 @@ function createOffsetClock(today: CalendarDate): Clock {
 export async function setUpBrowserServices(): Promise<Services> {
   // BottomSheetTextInput calls this on blur, and react-native-web has it only under its old name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  // react-native-web lacks this method, which only themes a phone's native dialogs.
+  Object.assign(Appearance, { setColorScheme: () => {} });
 
   // `VACUUM INTO` refuses a file that an interrupted backup has left behind.
   await deleteDatabaseAsync(NEW_FILE_NAME);
@@ -54,6 +58,7 @@ export async function setUpBrowserServices(): Promise<Services> {
     filePicker: browserFilePicker,
     temporaryFiles: browserTemporaryFiles,
     imageStore: browserImageStore,
+    restorePointStore: browserRestorePointStore,
     views: { DatePicker: BrowserDatePicker, WebView: BrowserWebView },
   };
   if (query.get('seed') === 'demo') await loadSampleData(services);

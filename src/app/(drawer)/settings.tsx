@@ -1,0 +1,1 @@
+export { SettingsMenuScreen as default } from '@/features/settings/screens/SettingsMenuScreen';

@@ -1,0 +1,1 @@
+export { RestorePurchasesScreen as default } from '@/features/subscription/screens/RestorePurchasesScreen';

@@ -1,0 +1,1 @@
+export { PaymentDetailsScreen as default } from '@/features/business/screens/PaymentDetailsScreen';

@@ -1,0 +1,1 @@
+export { TaxOptionsScreen as default } from '@/features/business/screens/TaxOptionsScreen';

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { MenuCard, MenuRow } from '@/components/layout/MenuCard';
+import { Section } from '@/components/layout/Section';
+import { toCalendarDate } from '@/domain/calendarDate';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useStorageQuery } from '@/hooks/useStorageQuery';
+import type { PickedFile } from '@/services/filePicker';
+import { useServices } from '@/services/ServicesContext';
+import { getRestorePoint } from '@/storage/repositories/backupRepository';
+
+export function RestoreMenu({
+  onFile,
+}: {
+  onFile: (file: PickedFile) => Promise<void>;
+}): ReactNode {
+  const { filePicker, restorePointStore } = useServices();
+  const { formatDate } = useFormatters();
+  const { data: restorePoint } = useStorageQuery(['restorePoint'], getRestorePoint);
+
+  async function pickBackup(): Promise<void> {
+    // Mail apps and cloud drives give a .billwren file any MIME type.
+    const file = await filePicker.pickFile(['*/*']);
+    if (file) await onFile(file);
+  }
+
+  return (
+    <Section title="Restore">
+      <MenuCard>
+        <MenuRow
+          icon="folder-open-outline"
+          label="Restore from a backup"
+          value="You see what it holds first"
+          onPress={pickBackup}
+        />
+        {restorePoint && (
+          <MenuRow
+            icon="arrow-undo-outline"
+            label="Undo last restore"
+            value={`Back to your records of ${formatDate(toCalendarDate(new Date(restorePoint.createdAt)))}`}
+            onPress={() => restorePointStore.copyFile(restorePoint.id).then(onFile)}
+          />
+        )}
+      </MenuCard>
+    </Section>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { TextField } from '@/components/form/TextField';
+import { Card } from '@/components/layout/Card';
+import { Section } from '@/components/layout/Section';
+import { LIMITS } from '@/domain/limits';
+
+import { ProfileForm } from '../components/ProfileForm';
+import { createPaymentDetailsSchema } from '../validation/paymentDetailsSchema';
+
+export function PaymentDetailsScreen(): ReactNode {
+  return (
+    <ProfileForm subject="Payment details" createSchema={createPaymentDetailsSchema}>
+      {(control) => (
+        <>
+          <Card>
+            <TextField
+              control={control}
+              name="paymentInstructions"
+              label="Payment instructions"
+              content="paragraph"
+              lengthLimit={LIMITS.instructionsLength}
+              hint="Your bank details, or how else to pay you. They print on your invoices and go into reminders."
+            />
+          </Card>
+          <Section title="Payment QR code">
+            <Card>
+              <AppText variant="small" color="secondaryText">
+                Fill in any of these, and each unpaid invoice gets a code that your client scans to
+                pay.
+              </AppText>
+              <TextField
+                control={control}
+                name="iban"
+                label="IBAN"
+                content="code"
+                hint="For invoices in euros."
+              />
+              <TextField
+                control={control}
+                name="bic"
+                label="BIC"
+                content="code"
+                hint="Optional, with an IBAN."
+              />
+              <TextField
+                control={control}
+                name="upiId"
+                label="UPI ID"
+                content="email"
+                lengthLimit={LIMITS.identifierLength}
+                hint="For invoices in Indian rupees."
+              />
+              <TextField
+                control={control}
+                name="accountHolder"
+                label="Account holder"
+                content="name"
+                lengthLimit={LIMITS.nameLength}
+                hint="Only if it differs from your business name."
+              />
+              <TextField
+                control={control}
+                name="paymentLink"
+                label="Payment link"
+                content="url"
+                lengthLimit={LIMITS.sentenceLength}
+                placeholder="https://"
+                hint="For all other invoices."
+              />
+            </Card>
+          </Section>
+        </>
+      )}
+    </ProfileForm>
+  );
+}

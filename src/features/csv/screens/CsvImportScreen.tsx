@@ -1,0 +1,88 @@
+import { router, useNavigation } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { StateMessage } from '@/components/feedback/StateMessage';
+import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { formatCount } from '@/domain/countText';
+
+import { ImportReview } from '../components/ImportReview';
+import { SeparatorQuestion } from '../components/SeparatorQuestion';
+import { useCsvImport, type ImportNoun } from '../hooks/useCsvImport';
+import type { PreparedImport } from '../importing/prepareImport';
+
+const INSTRUCTIONS: Record<ImportNoun, string> = {
+  client:
+    'Export your clients as CSV from a spreadsheet or another invoicing app. The file needs a name column. You review it before anything is added.',
+  item: 'Export your price list as CSV from a spreadsheet or another invoicing app. The file needs a name and a price column. You review it before anything is added.',
+};
+
+export function CsvImportScreen({ noun }: { noun: ImportNoun }): ReactNode {
+  const navigation = useNavigation();
+  const { state, progressMessage, pickFile, readText, writeImport } = useCsvImport(noun);
+
+  async function importAndClose(preparedImport: PreparedImport): Promise<void> {
+    await writeImport(preparedImport);
+    showSuccessToast(`${formatCount(preparedImport.newRecords.length, noun)} imported`);
+    if (navigation.isFocused()) router.back();
+  }
+
+  if (progressMessage) return <LoadingState message={progressMessage} />;
+
+  if (state.step === 'askingSeparator') {
+    return (
+      <SeparatorQuestion
+        sampleText={state.sampleText}
+        onAnswer={(separator) => readText(state.text, separator)}
+      />
+    );
+  }
+
+  if (state.step === 'reviewing') {
+    const newCount = state.preparedImport.newRecords.length;
+    return (
+      <>
+        <ImportReview preparedImport={state.preparedImport} />
+        <BottomBar>
+          {newCount > 0 && (
+            <Button
+              label={`Import ${formatCount(newCount, noun)}`}
+              failureTitle="Nothing was imported"
+              onPress={() => importAndClose(state.preparedImport)}
+            />
+          )}
+          <Button label="Choose another file" variant="ghost" onPress={pickFile} />
+        </BottomBar>
+      </>
+    );
+  }
+
+  const pickButton = (
+    <Button label="Choose a CSV file" failureTitle="Couldn’t open this file" onPress={pickFile} />
+  );
+  return (
+    <ScrollContent>
+      {state.errorMessage ? (
+        <StateMessage
+          icon="alert-circle-outline"
+          tone="danger"
+          title="This file can’t be imported"
+          message={state.errorMessage}
+        >
+          {pickButton}
+        </StateMessage>
+      ) : (
+        <StateMessage
+          icon="document-attach-outline"
+          title={`Bring your ${noun}s with you`}
+          message={INSTRUCTIONS[noun]}
+        >
+          {pickButton}
+        </StateMessage>
+      )}
+    </ScrollContent>
+  );
+}

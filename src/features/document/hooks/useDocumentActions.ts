@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+
+import { useDialogs } from '@/components/feedback/dialogContext';
+import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { formatCount } from '@/domain/countText';
+import type { DocumentSummary } from '@/domain/document';
+import { readPremiumAccess } from '@/features/subscription/hooks/usePremiumAccess';
+import { canDuplicate } from '@/features/subscription/premiumGates';
+import { useStorageMutation } from '@/hooks/useStorageMutation';
+import { useStorage } from '@/services/ServicesContext';
+import { duplicateDocument } from '@/storage/repositories/documentCopyRepository';
+import { deleteDocument } from '@/storage/repositories/documentRepository';
+import { listPayments } from '@/storage/repositories/paymentRepository';
+import { useStores } from '@/stores/StoresProvider';
+
+type DocumentReference = Pick<DocumentSummary, 'id' | 'number'>;
+
+interface DocumentActions {
+  /** Resolves with the copy's id, or with null after opening the Paywall. */
+  requestDuplicate: (document: DocumentReference) => Promise<string | null>;
+  /** Resolves with whether the user confirmed and the document was deleted. */
+  requestDeletion: (document: DocumentReference) => Promise<boolean>;
+}
+
+export function useDocumentActions(): DocumentActions {
+  const storage = useStorage();
+  const { draftStore } = useStores();
+  const { requestConfirmation } = useDialogs();
+  const duplicateRecord = useStorageMutation(duplicateDocument);
+  const deleteRecord = useStorageMutation(deleteDocument);
+
+  async function requestDuplicate({ id, number }: DocumentReference): Promise<string | null> {
+    if (!canDuplicate(await readPremiumAccess(storage))) {
+      router.navigate('/premium');
+      return null;
+    }
+    const copyId = await duplicateRecord(id);
+    showSuccessToast(`${number} duplicated`);
+    return copyId;
+  }
+
+  async function requestDeletion({ id, number }: DocumentReference): Promise<boolean> {
+    const { length: paymentCount } = await listPayments(storage.database, id);
+    const paymentText = paymentCount > 0 ? ` and its ${formatCount(paymentCount, 'payment')}` : '';
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${number}${paymentText}?`,
+      message: 'This can’t be undone.',
+      confirmLabel: 'Delete',
+      tone: 'danger',
+    });
+    if (!isConfirmed) return false;
+    await deleteRecord(id);
+    draftStore.getState().discardDraft(id);
+    showSuccessToast(`${number} deleted`);
+    return true;
+  }
+
+  return { requestDuplicate, requestDeletion };
+}

@@ -1,0 +1,65 @@
+import { useEffect, useRef } from 'react';
+
+import { useStorageMutation } from '@/hooks/useStorageMutation';
+import { saveDocument, type SaveDocumentRequest } from '@/storage/repositories/documentRepository';
+import { DuplicateNumberError } from '@/storage/repositories/numberingRepository';
+import type { DocumentDraft, DraftState } from '@/stores/draftStore';
+import { useStores } from '@/stores/StoresProvider';
+
+import { setDraftFields, type DocumentForm } from './useDocumentForm';
+import type { EditorData } from './useEditorData';
+
+/** Validates and saves the form. Resolves with false when a field is invalid. */
+export type SaveDraft = () => Promise<boolean>;
+
+function updateDraftStore(state: DraftState, draft: DocumentDraft, savedJson: string): void {
+  if (JSON.stringify(draft) === savedJson) state.discardDraft(draft.id);
+  else state.storeDraft(draft);
+}
+
+/** Mirrors every unsaved change into the draft store, where it survives the app being killed. */
+export function useDraftSaving(
+  form: DocumentForm,
+  { unchangedDraft, storedDocument }: EditorData,
+): SaveDraft {
+  const { draftStore } = useStores();
+  const saveRequest = useStorageMutation(saveDocument);
+  const savedJsonRef = useRef(JSON.stringify(unchangedDraft));
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          updateDraftStore(draftStore.getState(), values, savedJsonRef.current),
+      }),
+    [form, draftStore],
+  );
+
+  async function saveValidDraft(draft: DocumentDraft, request: SaveDocumentRequest): Promise<true> {
+    const { clientId } = await saveRequest(request);
+    const savedFields = { clientId, createsClient: false, refreshesBusiness: false };
+    savedJsonRef.current = JSON.stringify({ ...draft, ...savedFields });
+    setDraftFields(form, savedFields);
+    updateDraftStore(draftStore.getState(), form.getValues(), savedJsonRef.current);
+    return true;
+  }
+
+  function reportDuplicateNumber(error: unknown): false {
+    if (!(error instanceof DuplicateNumberError)) throw error;
+    form.setError('number', { message: `Another ${unchangedDraft.kind} already has this number.` });
+    return false;
+  }
+
+  return async () => {
+    // A copy, so that text typed while the save runs still counts as unsaved.
+    const draft = structuredClone(form.getValues());
+    if (storedDocument && !(draft.id in draftStore.getState().drafts)) return true;
+
+    let isSaved = false;
+    await form.handleSubmit(async (request) => {
+      isSaved = await saveValidDraft(draft, request).catch(reportDuplicateNumber);
+    })();
+    return isSaved;
+  };
+}

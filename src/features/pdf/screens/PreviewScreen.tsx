@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/feedback/Notice';
+import { QueryContent } from '@/components/feedback/QueryContent';
+import { layoutStyles } from '@/components/layout/layoutStyles';
+import { BusinessDetailsFields } from '@/features/business/components/BusinessDetailsFields';
+import { ProfileForm } from '@/features/business/components/ProfileForm';
+import { createBusinessDetailsSchema } from '@/features/business/validation/profileSchemas';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { DocumentHtmlView } from '../components/DocumentHtmlView';
+import { ExportBar } from '../components/ExportBar';
+import { usePreview, type Preview } from '../hooks/usePreview';
+
+export function PreviewScreen({ documentId }: { documentId: string }): ReactNode {
+  const previewQuery = usePreview(documentId);
+  return (
+    <QueryContent query={previewQuery} subject="Document">
+      {(preview) =>
+        preview.document.businessSnapshot.name === '' ? (
+          <BusinessSetup />
+        ) : (
+          <Pages preview={preview} />
+        )
+      }
+    </QueryContent>
+  );
+}
+
+function BusinessSetup(): ReactNode {
+  return (
+    <ProfileForm
+      subject="Business profile"
+      createSchema={createBusinessDetailsSchema}
+      closesAfterSave={false}
+    >
+      {(control) => (
+        <>
+          <Notice message="First, tell your client who this is from. You only need to do this once." />
+          <BusinessDetailsFields control={control} />
+        </>
+      )}
+    </ProfileForm>
+  );
+}
+
+function Pages({ preview }: { preview: Preview }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <>
+      <View style={[layoutStyles.fill, { backgroundColor: colors.neutralTint }]}>
+        <DocumentHtmlView html={preview.html} label="PDF preview" isInteractive />
+      </View>
+      <ExportBar preview={preview} />
+    </>
+  );
+}
