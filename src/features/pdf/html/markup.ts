@@ -5,8 +5,16 @@ export interface Markup {
 
 type Interpolation = string | number | Markup | null;
 
-// On a large data URI, four substring searches are much faster than one regular expression.
+/** An element with fixed attributes, which can be rendered around any content. */
+export interface Element {
+  render: (content: string | Markup) => Markup;
+}
+
 function escapeHtml(text: string): string {
+  // On a large data URI, four substring searches are much faster than one regular expression.
+  if (!(text.includes('&') || text.includes('<') || text.includes('>') || text.includes('"'))) {
+    return text;
+  }
   return text
     .replaceAll('&', '&amp;')
     .replaceAll('<', '&lt;')
@@ -33,4 +41,15 @@ export function markup(literals: TemplateStringsArray, ...values: Interpolation[
 export function joinMarkup(parts: readonly Markup[]): Markup {
   // `Array.join` would copy the embedded fonts and images at every level of nesting.
   return { source: parts.reduce((source, part) => source + part.source, '') };
+}
+
+export function createElement(tagName: 'div' | 'p', attributes: Markup): Element {
+  const openingTag = `<${tagName} ${attributes.source}>`;
+  const closingTag = `</${tagName}>`;
+  return {
+    render(content) {
+      const contentSource = typeof content === 'string' ? escapeHtml(content) : content.source;
+      return { source: openingTag + contentSource + closingTag };
+    },
+  };
 }

@@ -34,6 +34,7 @@ footer { position: absolute; }
 .stack { display: grid; grid-template-columns: 100%; align-content: start; }
 .image { font-size: 0; line-height: 0; }
 .image img { vertical-align: top; }
+.nowrap { white-space: nowrap; }
 .bold { font-weight: 600; }
 .muted { color: var(--muted); }
 .accent { color: var(--accent); }

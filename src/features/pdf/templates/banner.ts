@@ -21,7 +21,7 @@ const BANNER_BOX: BoxStyle = { padding: [40, MARGIN.sides, 30], className: 'bann
 const DETAILS_BOX: BoxStyle = { padding: [13, MARGIN.sides, 13], className: 'tinted' };
 
 function createBanner(content: DocumentContent): Layout | null {
-  const logo = createImage(content.logoDataUri, 240, 78);
+  const logo = createImage(content.logoDataUri, 220, 78);
   return createRow({ gap: 32, widths: ['fill', 300], align: 'center' }, [
     logo ?? createText(content.business.name, NAME_STYLE) ?? EMPTY_LAYOUT,
     alignRight(createTitle(content, TITLE_STYLE, NUMBER_STYLE)),

@@ -15,8 +15,8 @@ const typography: Typography = {
   body: REGULAR_STYLE,
   bold: BOLD_STYLE,
   small: REGULAR_STYLE,
-  muted: { size: 10.5, lineHeight: 15 },
-  heading: { size: 9.5, lineHeight: 15, uppercaseSpacing: 0.04, className: 'bold' },
+  muted: { size: 10, lineHeight: 15 },
+  heading: { size: 10, lineHeight: 15, uppercaseSpacing: 0.04, className: 'bold' },
 };
 
 export const COMPACT_TEMPLATE: Template = {

@@ -13,12 +13,12 @@ const typography: Typography = {
   bold: { size: 14, lineHeight: 20, className: 'bold' },
   heading: { size: 12, lineHeight: 17, className: 'accent' },
 };
-const TITLE_STYLE: TextStyle = { size: 72, lineHeight: 78, minSize: 40, className: 'display' };
+const TITLE_STYLE: TextStyle = { size: 80, lineHeight: 88, minSize: 40, className: 'display' };
 const NUMBER_STYLE: TextStyle = { size: 24, lineHeight: 30, minSize: 15, className: 'accent' };
 
 export const EDITORIAL_TEMPLATE: Template = {
   margin: { top: 60, sides: 64 },
-  sectionGap: 40,
+  sectionGap: 46,
   typography,
   createHeader: (content) => [
     createRow({ gap: 24, widths: ['fill', 160] }, [
@@ -43,7 +43,7 @@ export const EDITORIAL_TEMPLATE: Template = {
     frame: { border: [1, 0, 0], padding: [6, 0, 0], className: 'ink-rule' },
     row: { padding: [4, 0, 4] },
     primaryRow: { padding: [8, 0, 4] },
-    primaryText: { size: 24, lineHeight: 30, minSize: 14, className: 'accent' },
+    primaryText: { size: 22, lineHeight: 30, className: 'accent' },
   },
   css: `
 :root { --ink: #1d1a17; --accent: #b4431c; --muted: #68615a; --rule: #e4dfd9; }

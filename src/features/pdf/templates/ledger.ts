@@ -24,13 +24,13 @@ function createGridRow(style: BoxStyle, cells: (Layout | null)[]): Layout | null
 
 export const LEDGER_TEMPLATE: Template = {
   margin: { top: 48, sides: 48 },
-  sectionGap: 18,
+  sectionGap: 22,
   typography,
   createHeader: (content) => [
     createRow({ gap: 32, align: 'center' }, [
       createTitle(content, TITLE_STYLE, typography.bold),
       alignRight(
-        createImage(content.logoDataUri, 220, 64) ?? createText(content.business.name, NAME_STYLE),
+        createImage(content.logoDataUri, 190, 64) ?? createText(content.business.name, NAME_STYLE),
       ),
     ]),
     createStack(0, [

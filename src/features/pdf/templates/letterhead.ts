@@ -28,7 +28,7 @@ export const LETTERHEAD_TEMPLATE: Template = {
     createBox(
       { border: [0, 0, 3], padding: [0, 0, 16], className: 'center double-rule' },
       createStack(6, [
-        createImage(content.logoDataUri, 240, 60),
+        createBox({ padding: [0, 0, 6] }, createImage(content.logoDataUri, 180, 60)),
         createText(content.business.name, NAME_STYLE),
         createContactLines(content.business, typography.muted),
       ]),

@@ -24,7 +24,7 @@ const AMOUNT_STYLE: TextStyle = { size: 22, lineHeight: 28, minSize: 12, classNa
 function createBusinessColumn(content: DocumentContent, isFirstPage: boolean): Layout | null {
   const name = createText(content.business.name, NAME_STYLE);
   const allDetails = createStack(14, [
-    createImage(content.logoDataUri, 170, 84),
+    createImage(content.logoDataUri, 150, 80),
     name,
     createText(content.business.address, typography.small),
     createText(content.business.contactLines.join('\n'), typography.small),

@@ -15,18 +15,18 @@ const typography: Typography = {
 };
 const NAME_STYLE: TextStyle = { size: 22, lineHeight: 28, minSize: 15, className: 'bold' };
 const TITLE_STYLE: TextStyle = { size: 30, lineHeight: 36, className: 'bold' };
-const NUMBER_STYLE: TextStyle = { size: 14, lineHeight: 20, className: 'muted' };
+const NUMBER_STYLE: TextStyle = { size: 14, lineHeight: 20, minSize: 11, className: 'muted' };
 const AMOUNT_STYLE: TextStyle = { size: 30, lineHeight: 36, minSize: 13, className: 'bold accent' };
 
 export const STANDARD_TEMPLATE: Template = {
   margin: { top: 52, sides: 56 },
-  sectionGap: 28,
+  sectionGap: 32,
   typography,
   createHeader: (content) => [
     createBox(
       { border: [0, 0, 2], padding: [0, 0, 22], className: 'accent-rule' },
       createRow({ gap: 32, widths: ['fill', 280], align: 'center' }, [
-        createImage(content.logoDataUri, 240, 72) ??
+        createImage(content.logoDataUri, 200, 72) ??
           createText(content.business.name, NAME_STYLE) ??
           EMPTY_LAYOUT,
         alignRight(createTitle(content, TITLE_STYLE, NUMBER_STYLE)),

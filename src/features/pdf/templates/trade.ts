@@ -24,7 +24,7 @@ const NUMBER_STYLE: TextStyle = { size: 16, lineHeight: 22, minSize: 13, classNa
 
 export const TRADE_TEMPLATE: Template = {
   margin: { top: 48, sides: 48 },
-  sectionGap: 22,
+  sectionGap: 26,
   typography,
   createHeader: (content) => [
     createBox(

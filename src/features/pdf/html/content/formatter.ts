@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/domain/cache';
 import { formatCalendarDate, type CalendarDate } from '@/domain/calendarDate';
 import type { CurrencyCode } from '@/domain/currency';
 import type { DecimalString } from '@/domain/decimal';
@@ -35,13 +36,17 @@ export function createFormatter(currency: CurrencyCode, locale: string): Formatt
   const qualifyDollar = (text: string): string =>
     hasBareDollar ? text.replace('$', () => getDollarSymbol(currency)) : text;
   const percentSign = LOCALES_WITH_SPACED_PERCENT.test(locale) ? '\u00A0%' : '%';
+  // Most lines repeat a few quantities and rates.
+  const formattedDecimals = new Map<DecimalString, string>();
+  const formatQuantity = (value: DecimalString): string =>
+    getOrCreate(formattedDecimals, value, () => formatDecimal(value, locale));
   return {
     identifiesCurrency:
       CURRENCIES_KNOWN_BY_SYMBOL.includes(currency) || zeroAmount.includes(currency),
     formatAmount: (amount) => qualifyDollar(formatCurrencyAmount(amount, currency, locale)),
     formatPrice: (unitPrice) => qualifyDollar(formatUnitPrice(unitPrice, currency, locale)),
-    formatQuantity: (quantity) => formatDecimal(quantity, locale),
-    formatRate: (rate) => formatDecimal(rate, locale) + percentSign,
+    formatQuantity,
+    formatRate: (rate) => formatQuantity(rate) + percentSign,
     formatDate: (date) => (date ? formatCalendarDate(date, locale) : ''),
   };
 }

@@ -1,5 +1,6 @@
-import { markup, type Markup } from '../markup';
+import { createElement, markup } from '../markup';
 import type { Block, Layout } from './block';
+import { memoizeByStyle } from './memoize';
 
 /** As in the CSS shorthand with three values. */
 type Edges = readonly [top: number, sides: number, bottom: number];
@@ -17,22 +18,31 @@ function sumEdges({ margin, border, padding }: BoxStyle, edgeIndex: 0 | 1 | 2): 
   return (margin?.[edgeIndex] ?? 0) + (border?.[edgeIndex] ?? 0) + (padding?.[edgeIndex] ?? 0);
 }
 
-/** Returns the width that a box of `style` takes from its content. */
-export function getHorizontalInset(style: BoxStyle): number {
-  return 2 * sumEdges(style, 1);
+function formatEdges(property: string, edges: Edges | undefined): string {
+  return edges ? `${property}:${edges[0]}px ${edges[1]}px ${edges[2]}px;` : '';
 }
 
-function renderEdges(property: string, edges: Edges | undefined): Markup | null {
-  return edges ? markup`${property}:${edges[0]}px ${edges[1]}px ${edges[2]}px;` : null;
+const compileStyle = memoizeByStyle((style: BoxStyle) => {
+  const css =
+    formatEdges('margin', style.margin) +
+    formatEdges('border-width', style.border) +
+    formatEdges('padding', style.padding);
+  return {
+    element: createElement('div', markup`class="${style.className ?? null}" style="${css}"`),
+    horizontalInset: 2 * sumEdges(style, 1),
+    verticalInset: sumEdges(style, 0) + sumEdges(style, 2),
+  };
+});
+
+/** Returns the width that a box of `style` takes from its content. */
+export function getHorizontalInset(style: BoxStyle): number {
+  return compileStyle(style).horizontalInset;
 }
 
 function createBoxBlock(style: BoxStyle, content: Block): Block {
-  const verticalInset = sumEdges(style, 0) + sumEdges(style, 2);
-  const margin = renderEdges('margin', style.margin);
-  const border = renderEdges('border-width', style.border);
-  const padding = renderEdges('padding', style.padding);
+  const { element, verticalInset } = compileStyle(style);
   return {
-    html: markup`<div class="${style.className ?? null}" style="${margin}${border}${padding}">${content.html}</div>`,
+    html: element.render(content.html),
     height: content.height + verticalInset,
     split(maxHeight) {
       const fragments = content.split?.(maxHeight - verticalInset);

@@ -1,6 +1,7 @@
-import { markup, type Markup } from '../markup';
+import { createElement, markup } from '../markup';
 import type { Block, Layout } from './block';
-import { estimateLineStarts, estimateWidth } from './textMetrics';
+import { memoizeByStyle } from './memoize';
+import { estimateLineStarts, estimateWidth, getFontMetrics } from './textMetrics';
 
 export interface TextStyle {
   size: number;
@@ -20,39 +21,46 @@ export function addClassName(style: TextStyle, className: string): TextStyle {
   return { ...style, className: `${style.className ?? ''} ${className}` };
 }
 
+const compileStyle = memoizeByStyle((style: TextStyle) => {
+  const { size, lineHeight, uppercaseSpacing } = style;
+  const letterCase =
+    uppercaseSpacing === undefined
+      ? ''
+      : `;text-transform:uppercase;letter-spacing:${uppercaseSpacing}em`;
+  const css = `font-size:${size}px;line-height:${lineHeight}px${letterCase}`;
+  return {
+    metrics: getFontMetrics(size, size * (uppercaseSpacing ?? 0)),
+    element: createElement(
+      'p',
+      markup`dir="auto" class="${style.className ?? null}" style="${css}"`,
+    ),
+  };
+});
+
+const compileUnwrappedStyle = memoizeByStyle((style: TextStyle) =>
+  compileStyle(addClassName(style, 'nowrap')),
+);
+
 function applyLetterCase(text: string, style: TextStyle): string {
   return style.uppercaseSpacing === undefined ? text : text.toUpperCase();
 }
 
 /** Returns a width in CSS pixels at which `text` does not wrap. */
 export function measureText(text: string, style: TextStyle): number {
-  const width = estimateWidth(applyLetterCase(text, style), style.uppercaseSpacing ?? 0);
-  return Math.floor(width * style.size) + 2;
+  return Math.ceil(estimateWidth(applyLetterCase(text, style), compileStyle(style).metrics)) + 1;
 }
 
 function shrinkToFit(text: string, style: TextStyle, width: number): TextStyle {
-  if (style.minSize === undefined) return style;
-  const fittingSize = Math.floor((style.size * width) / measureText(text, style));
-  const size = Math.max(style.minSize, Math.min(style.size, fittingSize));
-  return { ...style, size, lineHeight: size + style.lineHeight - style.size };
-}
-
-function renderText(content: string | Markup, style: TextStyle): Markup {
-  const letterCase =
-    style.uppercaseSpacing === undefined
-      ? null
-      : markup`;text-transform:uppercase;letter-spacing:${style.uppercaseSpacing}em`;
-  return markup`<p dir="auto" class="${style.className ?? null}" style="font-size:${style.size}px;line-height:${style.lineHeight}px${letterCase}">${content}</p>`;
+  const { size, lineHeight, minSize = size } = style;
+  if (size <= minSize || measureText(text, style) <= width) return style;
+  return shrinkToFit(text, { ...style, size: size - 1, lineHeight: lineHeight - 1 }, width);
 }
 
 function createTextBlock(text: string, style: TextStyle, width: number, url?: string): Block {
-  const lineStarts = estimateLineStarts(
-    applyLetterCase(text, style),
-    width / style.size,
-    style.uppercaseSpacing ?? 0,
-  );
+  const { metrics, element } = compileStyle(style);
+  const lineStarts = estimateLineStarts(applyLetterCase(text, style), metrics, width);
   return {
-    html: renderText(url ? markup`<a href="${url}">${text}</a>` : text, style),
+    html: element.render(url ? markup`<a href="${url}">${text}</a>` : text),
     height: lineStarts.length * style.lineHeight,
     split(maxHeight) {
       const headLineCount = Math.min(
@@ -73,4 +81,10 @@ function createTextBlock(text: string, style: TextStyle, width: number, url?: st
 export function createText(text: string, style: TextStyle, url?: string): Layout | null {
   if (text === '') return null;
   return (width) => createTextBlock(text, shrinkToFit(text, style, width), width, url);
+}
+
+/** Returns one line of text that never wraps, for a number in a column that was sized for it. */
+export function createUnwrappedText(text: string, style: TextStyle): Layout {
+  const html = compileUnwrappedStyle(style).element.render(text);
+  return () => ({ html, height: style.lineHeight });
 }

@@ -1,13 +1,7 @@
 import { createPaymentSection } from './payment';
 import { createTotals, measureTotals } from './totals';
 import type { DocumentContent } from '../content/documentContent';
-import {
-  EMPTY_LAYOUT,
-  preventSplit,
-  resolveLayout,
-  type Block,
-  type Layout,
-} from '../layout/block';
+import { EMPTY_LAYOUT, preventSplit, resolveLayout, type Layout } from '../layout/block';
 import { alignRight, createBox } from '../layout/box';
 import { createImage } from '../layout/image';
 import type { FlowItem } from '../layout/paginate';
@@ -68,7 +62,7 @@ export function createClosingItems(
   if (textWidth >= (content.payment?.qrPayload ? MIN_TEXT_WIDTH_WITH_QR_CODE : MIN_TEXT_WIDTH)) {
     // The padding aligns the first line of text with the first row of the totals.
     const column = createBox({ padding: [6, 0, 0] }, createStack(TEXT_SECTION_GAP, textSections));
-    const textBlock: Block = resolveLayout(column, textWidth);
+    const textBlock = resolveLayout(column, textWidth);
     if (textBlock.height <= MAX_TEXT_HEIGHT) {
       return [
         createTotalsItem(() => textBlock, createStack(TEXT_SECTION_GAP, [totals, signature])),

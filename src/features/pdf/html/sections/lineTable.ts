@@ -3,9 +3,15 @@ import type { NumberColumn } from '../content/lineContent';
 import { EMPTY_LAYOUT, resolveLayout, type Block, type Layout } from '../layout/block';
 import { createBox, getHorizontalInset, type BoxStyle } from '../layout/box';
 import type { FlowItem } from '../layout/paginate';
-import { createRow } from '../layout/row';
+import { createRowFactory } from '../layout/row';
 import { createStack } from '../layout/stack';
-import { addClassName, createText, measureText, type TextStyle } from '../layout/text';
+import {
+  addClassName,
+  createText,
+  createUnwrappedText,
+  measureText,
+  type TextStyle,
+} from '../layout/text';
 import type { Template, Typography } from '../template';
 
 interface SizedColumn extends NumberColumn {
@@ -13,7 +19,10 @@ interface SizedColumn extends NumberColumn {
 }
 
 const COLUMN_GAP = 20;
-const MIN_DESCRIPTION_WIDTH = 170;
+// Shares of the row's width. Above the preferred share, the number columns spread out.
+const MIN_DESCRIPTION_SHARE = 0.33;
+const PREFERRED_DESCRIPTION_SHARE = 0.5;
+const MAX_EXTRA_COLUMN_WIDTH = 24;
 /** A wider cell, such as a quantity with a long unit, wraps at its spaces. */
 const MAX_UNWRAPPED_CELL_WIDTH = 96;
 /** The order in which columns move below the description when the table is too narrow. */
@@ -27,7 +36,15 @@ function measureCell(text: string, style: TextStyle): number {
   return Math.max(MAX_UNWRAPPED_CELL_WIDTH, ...wordWidths);
 }
 
-/** Returns the columns that leave the description its minimum width within `rowWidth`. */
+function createCell(text: string, style: TextStyle): Layout | null {
+  return text.includes(' ') ? createText(text, style) : createUnwrappedText(text, style);
+}
+
+function getDescriptionWidth(columns: SizedColumn[], rowWidth: number): number {
+  return columns.reduce((remainder, { width }) => remainder - width - COLUMN_GAP, rowWidth);
+}
+
+/** Returns the columns that leave the description its minimum share of `rowWidth`. */
 function fitColumns(columns: NumberColumn[], template: Template, rowWidth: number): SizedColumn[] {
   let sizedColumns = columns.map((column) => ({
     ...column,
@@ -37,17 +54,20 @@ function fitColumns(columns: NumberColumn[], template: Template, rowWidth: numbe
     ),
   }));
   for (const collapsedId of COLLAPSE_ORDER) {
-    const usedWidth = sizedColumns.reduce((sum, { width }) => sum + width + COLUMN_GAP, 0);
-    if (rowWidth - usedWidth >= MIN_DESCRIPTION_WIDTH) break;
+    if (getDescriptionWidth(sizedColumns, rowWidth) >= rowWidth * MIN_DESCRIPTION_SHARE) break;
     sizedColumns = sizedColumns.filter(({ id }) => id !== collapsedId);
   }
-  return sizedColumns;
+  const spareWidth =
+    getDescriptionWidth(sizedColumns, rowWidth) - rowWidth * PREFERRED_DESCRIPTION_SHARE;
+  if (spareWidth <= 0) return sizedColumns;
+  const extraWidth = Math.min(Math.floor(spareWidth / sizedColumns.length), MAX_EXTRA_COLUMN_WIDTH);
+  return sizedColumns.map((column) => ({ ...column, width: column.width + extraWidth }));
 }
 
 function formatCollapsedCells(collapsedColumns: NumberColumn[], lineIndex: number): string {
   return collapsedColumns
     .filter(({ cells }) => cells[lineIndex])
-    .map(({ label, cells }) => `${label}\u00A0${cells[lineIndex]}`)
+    .map(({ label, cells }) => `${label} ${cells[lineIndex]}`)
     .join(' · ');
 }
 
@@ -77,9 +97,10 @@ export function createLineItems(
   const columns = fitColumns(allColumns, template, width - getHorizontalInset(table.row));
   const collapsedColumns = allColumns.filter(({ id }) => !columns.some((shown) => shown.id === id));
   const widths = ['fill' as const, ...columns.map((column) => column.width)];
+  const createCellRow = createRowFactory(widths, COLUMN_GAP);
   const createTableRow = (style: BoxStyle, cells: (Layout | null)[]): Block => {
     const children = cells.map((cell) => cell ?? EMPTY_LAYOUT);
-    return resolveLayout(createBox(style, createRow({ gap: COLUMN_GAP, widths }, children)), width);
+    return resolveLayout(createBox(style, createCellRow(children)), width);
   };
 
   const labelStyle = addClassName(table.headerText, 'right');
@@ -93,7 +114,7 @@ export function createLineItems(
   return descriptions.map((description, lineIndex) => ({
     block: createTableRow(lineIndex % 2 === 0 ? table.row : alternateRow, [
       createDescription(description, formatCollapsedCells(collapsedColumns, lineIndex), typography),
-      ...columns.map(({ cells }) => createText(cells[lineIndex] ?? '', numberStyle)),
+      ...columns.map(({ cells }) => createCell(cells[lineIndex] ?? '', numberStyle)),
     ]),
     spaceBefore: template.sectionGap,
     header,

@@ -15,11 +15,12 @@ export function createRunningHeader(
   content: DocumentContent,
   typography: Typography,
 ): Layout | null {
+  const nameStyle = { ...typography.body, minSize: 10 };
   return createBox(
     { padding: [0, 0, 20] },
     createRow({ gap: 24 }, [
-      createText(content.business.name, typography.bold),
-      createText(content.client.name, addClassName(typography.body, 'muted right')),
+      createText(content.business.name, { ...nameStyle, className: 'bold' }),
+      createText(content.client.name, { ...nameStyle, className: 'muted right' }),
     ]),
   );
 }

@@ -3,11 +3,17 @@ import { preventSplit, type Layout } from '../layout/block';
 import { createBox, getHorizontalInset, type BoxStyle } from '../layout/box';
 import { createRow } from '../layout/row';
 import { createStack } from '../layout/stack';
-import { addClassName, createText, measureText, type TextStyle } from '../layout/text';
+import {
+  addClassName,
+  createText,
+  createUnwrappedText,
+  measureText,
+  type TextStyle,
+} from '../layout/text';
 import { CAPTION_STYLE, type Template } from '../template';
 
 const MIN_TOTALS_WIDTH = 280;
-const LABEL_GAP = 12;
+const LABEL_GAP = 16;
 const FOOTNOTE_STYLE = addClassName(CAPTION_STYLE, 'right');
 
 function getRowStyles(row: TotalsRow, template: Template): { box: BoxStyle; text: TextStyle } {
@@ -22,7 +28,7 @@ function createTotalsRow(row: TotalsRow, template: Template): Layout | null {
     box,
     createRow({ gap: LABEL_GAP, widths: ['fill', measureText(row.value, text)] }, [
       createText(row.label, text),
-      createText(row.value, addClassName(text, 'right')),
+      createUnwrappedText(row.value, addClassName(text, 'right')),
     ]),
   );
 }
