@@ -23,7 +23,11 @@ function createFlowItems(content: DocumentContent, template: Template, width: nu
   const headerItems = template
     .createHeader(content)
     .filter((section) => section !== null)
-    .map((section) => ({ block: section(width), spaceBefore: template.sectionGap }));
+    .map((section) => ({
+      block: section(width),
+      spaceBefore: template.sectionGap,
+      splitsFreely: true,
+    }));
   return [
     ...headerItems,
     ...createLineItems(content, template, width),
@@ -58,7 +62,7 @@ export function renderPages(
   template: Template,
   { paperSize, showsBranding }: PageOptions,
 ): Markup {
-  const { margin, sidebar, typography } = template;
+  const { margin, sidebar } = template;
   const pageBox = PAGE_BOXES[paperSize];
   const left = margin.sides + (sidebar ? sidebar.width : 0);
   const width = pageBox.width - left - margin.sides;
@@ -67,10 +71,7 @@ export function renderPages(
   const bottom = footerHeight + SPACE_BELOW_FOOTER;
   const height = pageBox.height - margin.top - bottom - RESERVED_HEIGHT;
   // A sidebar already names the business on every page.
-  const runningHeader = resolveLayout(
-    sidebar ? null : createRunningHeader(content, typography),
-    width,
-  );
+  const runningHeader = resolveLayout(sidebar ? null : createRunningHeader(content), width);
 
   const bodies = paginateItems(createFlowItems(content, template, width), {
     first: height,

@@ -20,7 +20,7 @@ const BASE_CSS = `
 * { box-sizing: border-box; margin: 0; border: 0 solid var(--rule); }
 body {
   color: var(--ink); text-align: left;
-  font-family: '${FONT_FAMILIES.latin}', '${FONT_FAMILIES['latin-ext']}', sans-serif;
+  font-family: '${FONT_FAMILIES.latin}', '${FONT_FAMILIES['latin-ext']}', Helvetica, Arial, sans-serif;
   font-variant-ligatures: none; text-rendering: geometricPrecision;
 }
 p { white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext; tab-size: 3; }

@@ -29,6 +29,7 @@ export interface Template {
   };
   /** Every second row also has the class `alternate`. */
   table: { header: BoxStyle; headerText: TextStyle; row: BoxStyle };
+  /** The top row also has the class `first-total`. */
   totals: { frame?: BoxStyle; row: BoxStyle; primaryRow: BoxStyle; primaryText: TextStyle };
   /** Colours and decoration only: pagination does not see a size that is set here. */
   css: string;

@@ -11,7 +11,7 @@ import { DEFAULT_TYPOGRAPHY, type Template, type Typography } from '../html/temp
 
 const typography: Typography = {
   ...DEFAULT_TYPOGRAPHY,
-  heading: { size: 10.5, lineHeight: 17, uppercaseSpacing: 0.04, className: 'bold accent' },
+  heading: { size: 11, lineHeight: 17, uppercaseSpacing: 0.03, className: 'bold accent' },
 };
 const NAME_STYLE: TextStyle = { size: 20, lineHeight: 26, minSize: 14, className: 'bold' };
 const TITLE_STYLE: TextStyle = { size: 26, lineHeight: 32, className: 'bold accent' };
@@ -55,7 +55,8 @@ export const LEDGER_TEMPLATE: Template = {
     primaryRow: { border: [0, 1, 1], padding: [9, 10, 9], className: 'tinted' },
     primaryText: { size: 15, lineHeight: 20, className: 'bold accent' },
   },
-  // The vertical rules are positioned absolutely, so they take no width from the cells.
+  // The vertical rules are positioned absolutely, so they take no width from the cells. In the
+  // table, their margin spans the row's padding and half of the gap between columns.
   css: `
 :root { --accent: #17505e; --rule: #93aab0; }
 .tinted { background: #e6f0f2; }

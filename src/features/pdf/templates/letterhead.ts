@@ -10,13 +10,13 @@ import { DEFAULT_TYPOGRAPHY, type Template, type Typography } from '../html/temp
 
 const typography: Typography = {
   ...DEFAULT_TYPOGRAPHY,
-  heading: { size: 10.5, lineHeight: 17, uppercaseSpacing: 0.06, className: 'bold accent' },
+  heading: { size: 11, lineHeight: 17, uppercaseSpacing: 0.03, className: 'bold accent' },
 };
 const NAME_STYLE: TextStyle = { size: 22, lineHeight: 28, minSize: 15, className: 'bold' };
 const TITLE_STYLE: TextStyle = {
   size: 20,
   lineHeight: 26,
-  uppercaseSpacing: 0.08,
+  uppercaseSpacing: 0.05,
   className: 'accent',
 };
 

@@ -18,6 +18,7 @@ const typography: Typography = {
   heading: { size: 11.5, lineHeight: 16, className: 'bold accent' },
 };
 const NAME_STYLE: TextStyle = { size: 17, lineHeight: 22, minSize: 15, className: 'bold accent' };
+const CONTACT_STYLE: TextStyle = { ...typography.small, minSize: 9.5 };
 const TITLE_STYLE: TextStyle = { size: 32, lineHeight: 38, minSize: 24, className: 'accent' };
 const AMOUNT_STYLE: TextStyle = { size: 22, lineHeight: 28, minSize: 12, className: 'bold' };
 
@@ -27,7 +28,7 @@ function createBusinessColumn(content: DocumentContent, isFirstPage: boolean): L
     createImage(content.logoDataUri, 150, 80),
     name,
     createText(content.business.address, typography.small),
-    createText(content.business.contactLines.join('\n'), typography.small),
+    createText(content.business.contactLines.join('\n'), CONTACT_STYLE),
   ]);
   return createBox({ padding: [32, 18, 24] }, isFirstPage ? allDetails : name);
 }
@@ -64,5 +65,6 @@ export const SIDEBAR_TEMPLATE: Template = {
   },
   css: `
 :root { --accent: #23604a; --muted: #53635c; --rule: #d9e3dd; }
-aside { border-radius: 10px; background: #e9f2ec; }`,
+aside { border-radius: 10px; background: #e9f2ec; }
+.first-total { border-color: transparent; }`,
 };

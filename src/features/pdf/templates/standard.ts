@@ -56,5 +56,7 @@ export const STANDARD_TEMPLATE: Template = {
     },
     primaryText: { size: 17, lineHeight: 24, className: 'bold' },
   },
-  css: ':root { --accent: #1563c7; }',
+  css: `
+:root { --accent: #1563c7; }
+.first-total { border-color: transparent; }`,
 };

@@ -50,7 +50,7 @@ export const TRADE_TEMPLATE: Template = {
   ],
   table: {
     header: { padding: [9, 12, 9], className: 'inverted' },
-    headerText: { size: 11.5, lineHeight: 16, uppercaseSpacing: 0.03, className: 'bold' },
+    headerText: { size: 11, lineHeight: 16, uppercaseSpacing: 0.03, className: 'bold' },
     row: { border: [0, 0, 1], padding: [8, 12, 8] },
   },
   totals: {

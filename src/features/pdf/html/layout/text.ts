@@ -1,3 +1,5 @@
+import { getOrCreate } from '@/domain/cache';
+
 import { createElement, markup } from '../markup';
 import type { Block, Layout } from './block';
 import { memoizeByStyle } from './memoize';
@@ -6,7 +8,7 @@ import { estimateLineStarts, estimateWidth, getFontMetrics } from './textMetrics
 export interface TextStyle {
   size: number;
   lineHeight: number;
-  /** When set, the text shrinks as far as this size to stay on one line. */
+  /** When set, the text shrinks as far as this size before it wraps. */
   minSize?: number;
   /** Prints capitals with this letter spacing, in em. */
   uppercaseSpacing?: number;
@@ -17,8 +19,14 @@ export interface TextStyle {
 /** A split leaves at least this many lines on each page. */
 const MIN_FRAGMENT_LINE_COUNT = 2;
 
+const getStyleVariants = memoizeByStyle(() => new Map<string, TextStyle>());
+
+/** Returns the same object for the same arguments, so that the result is compiled only once. */
 export function addClassName(style: TextStyle, className: string): TextStyle {
-  return { ...style, className: `${style.className ?? ''} ${className}` };
+  return getOrCreate(getStyleVariants(style), className, () => ({
+    ...style,
+    className: `${style.className ?? ''} ${className}`,
+  }));
 }
 
 const compileStyle = memoizeByStyle((style: TextStyle) => {
@@ -52,7 +60,8 @@ export function measureText(text: string, style: TextStyle): number {
 
 function shrinkToFit(text: string, style: TextStyle, width: number): TextStyle {
   const { size, lineHeight, minSize = size } = style;
-  if (size <= minSize || measureText(text, style) <= width) return style;
+  if (size <= minSize) return style;
+  if (text.split('\n').every((line) => measureText(line, style) <= width)) return style;
   return shrinkToFit(text, { ...style, size: size - 1, lineHeight: lineHeight - 1 }, width);
 }
 

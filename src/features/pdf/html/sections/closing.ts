@@ -2,7 +2,7 @@ import { createPaymentSection } from './payment';
 import { createTotals, measureTotals } from './totals';
 import type { DocumentContent } from '../content/documentContent';
 import { EMPTY_LAYOUT, preventSplit, resolveLayout, type Layout } from '../layout/block';
-import { alignRight, createBox } from '../layout/box';
+import { alignRight, createBox, type BoxStyle } from '../layout/box';
 import { createImage } from '../layout/image';
 import type { FlowItem } from '../layout/paginate';
 import { createRow } from '../layout/row';
@@ -10,16 +10,19 @@ import { createStack } from '../layout/stack';
 import { createText } from '../layout/text';
 import { CAPTION_STYLE, type Template, type Typography } from '../template';
 
-const SPACE_BELOW_TABLE = 16;
-const TEXT_SECTION_GAP = 18;
+const SECTION_GAP = 18;
 const COLUMN_GAP = 32;
 const SIGNATURE_WIDTH = 190;
 const SIGNATURE_HEIGHT = 56;
 
-// The bounds within which the text sections print beside the totals instead of below them.
-const MIN_TEXT_WIDTH = 260;
-const MIN_TEXT_WIDTH_WITH_QR_CODE = 340;
-const MAX_TEXT_HEIGHT = 320;
+/** Aligns the first line of the text sections with the first row of the totals. */
+const TEXT_COLUMN_BOX: BoxStyle = { padding: [6, 0, 0] };
+
+/** With less width beside the totals, the text sections print below them. */
+const MIN_TEXT_WIDTH = 240;
+
+/** Up to this height, everything after the table stays on the page of the totals. */
+const MAX_KEPT_HEIGHT = 440;
 
 function createSignature({ signatureDataUri, labels }: DocumentContent): Layout | null {
   const image = createImage(signatureDataUri, SIGNATURE_WIDTH, SIGNATURE_HEIGHT);
@@ -34,13 +37,12 @@ function createSignature({ signatureDataUri, labels }: DocumentContent): Layout 
   ]);
 }
 
-function createTextSections(content: DocumentContent, typography: Typography): Layout[] {
-  const notes = createText(content.notes, typography.small);
-  return [
-    createText(content.taxExemptionNote, typography.small),
-    createPaymentSection(content, typography),
-    notes && createStack(3, [createText(content.labels.notes, typography.heading), notes]),
-  ].filter((section) => section !== null);
+function createNotes({ notes, labels }: DocumentContent, typography: Typography): Layout | null {
+  if (notes === '') return null;
+  return createStack(3, [
+    createText(labels.notes, typography.heading),
+    createText(notes, typography.small),
+  ]);
 }
 
 /** Returns what follows the table: totals, tax exemption, payment details, notes and signature. */
@@ -49,35 +51,36 @@ export function createClosingItems(
   template: Template,
   width: number,
 ): FlowItem[] {
+  const { typography } = template;
+  const notes = createNotes(content, typography);
+  const textSections = [
+    createText(content.taxExemptionNote, typography.small),
+    createPaymentSection(content, typography),
+    notes,
+  ];
+  const signature = createSignature(content);
   const totals = createTotals(content.totals, template);
   const totalsWidth = Math.min(measureTotals(content.totals, template), width - COLUMN_GAP);
-  const textSections = createTextSections(content, template.typography);
-  const signature = createSignature(content);
-  const createTotalsItem = (left: Layout, right: Layout | null): FlowItem => {
-    const row = createRow({ gap: COLUMN_GAP, widths: ['fill', totalsWidth] }, [left, right]);
-    return { block: resolveLayout(row, width), spaceBefore: SPACE_BELOW_TABLE };
-  };
+  const createColumns = (left: Layout | null, right: Layout | null): Layout | null =>
+    createRow({ gap: COLUMN_GAP, widths: ['fill', totalsWidth] }, [left ?? EMPTY_LAYOUT, right]);
 
-  const textWidth = width - totalsWidth - COLUMN_GAP;
-  if (textWidth >= (content.payment?.qrPayload ? MIN_TEXT_WIDTH_WITH_QR_CODE : MIN_TEXT_WIDTH)) {
-    // The padding aligns the first line of text with the first row of the totals.
-    const column = createBox({ padding: [6, 0, 0] }, createStack(TEXT_SECTION_GAP, textSections));
-    const textBlock = resolveLayout(column, textWidth);
-    if (textBlock.height <= MAX_TEXT_HEIGHT) {
-      return [
-        createTotalsItem(() => textBlock, createStack(TEXT_SECTION_GAP, [totals, signature])),
-      ];
-    }
-  }
+  const fullWidthSections = [createColumns(null, totals), ...textSections, signature].filter(
+    (section) => section !== null,
+  );
+  const keptLayout =
+    width - totalsWidth - COLUMN_GAP < MIN_TEXT_WIDTH
+      ? createStack(SECTION_GAP, fullWidthSections)
+      : createColumns(
+          createBox(TEXT_COLUMN_BOX, createStack(SECTION_GAP, textSections)),
+          createStack(SECTION_GAP, [totals, signature]),
+        );
+  const block = resolveLayout(keptLayout, width);
+  if (block.height <= MAX_KEPT_HEIGHT) return [{ block, spaceBefore: SECTION_GAP }];
 
-  const sections = signature ? [...textSections, signature] : textSections;
-  return [
-    createTotalsItem(EMPTY_LAYOUT, totals),
-    ...sections.map((section, index) => ({
-      block: section(width),
-      spaceBefore: TEXT_SECTION_GAP,
-      splitsFreely: true,
-      keepsWithNext: sections[index + 1] === signature,
-    })),
-  ];
+  return fullWidthSections.map((section, index) => ({
+    block: section(width),
+    spaceBefore: SECTION_GAP,
+    splitsFreely: section === notes,
+    keepsWithNext: fullWidthSections[index + 1] === signature,
+  }));
 }

@@ -106,7 +106,7 @@ export function createLineItems(
   const labelStyle = addClassName(table.headerText, 'right');
   const header = createTableRow(table.header, [
     createText(content.labels.description, table.headerText),
-    ...columns.map(({ label }) => createText(label, labelStyle)),
+    ...columns.map(({ label }) => createCell(label, labelStyle)),
   ]);
 
   const numberStyle = addClassName(typography.body, 'right');

@@ -1,26 +1,24 @@
 import type { DocumentContent } from '../content/documentContent';
 import type { Layout } from '../layout/block';
-import { createBox } from '../layout/box';
+import { createBox, type BoxStyle } from '../layout/box';
 import { createRow } from '../layout/row';
-import { addClassName, createText } from '../layout/text';
-import { CAPTION_STYLE, type Typography } from '../template';
+import { addClassName, createText, type TextStyle } from '../layout/text';
+import { CAPTION_STYLE } from '../template';
 
+const RUNNING_HEADER_BOX: BoxStyle = { padding: [0, 0, 20] };
+const NAME_STYLE: TextStyle = { size: 12, lineHeight: 17, minSize: 10 };
 const BRANDING_TEXT = 'Made with Billwren';
 const BRANDING_WIDTH = 110;
 const BRANDING_STYLE = addClassName(CAPTION_STYLE, 'center');
 const PAGE_NUMBER_STYLE = addClassName(CAPTION_STYLE, 'right');
 
 /** Returns the line at the top of a continuation page, which names both parties. */
-export function createRunningHeader(
-  content: DocumentContent,
-  typography: Typography,
-): Layout | null {
-  const nameStyle = { ...typography.body, minSize: 10 };
+export function createRunningHeader(content: DocumentContent): Layout | null {
   return createBox(
-    { padding: [0, 0, 20] },
+    RUNNING_HEADER_BOX,
     createRow({ gap: 24 }, [
-      createText(content.business.name, { ...nameStyle, className: 'bold' }),
-      createText(content.client.name, { ...nameStyle, className: 'muted right' }),
+      createText(content.business.name, addClassName(NAME_STYLE, 'bold')),
+      createText(content.client.name, addClassName(NAME_STYLE, 'muted right')),
     ]),
   );
 }

@@ -5,7 +5,7 @@ import { createText, type TextStyle } from '../layout/text';
 import type { Typography } from '../template';
 
 /** Returns the address and contact details of `party`, one on each line. */
-export function createContactList(party: Party, style: TextStyle): Layout | null {
+function createContactList(party: Party, style: TextStyle): Layout | null {
   return createStack(4, [
     createText(party.address, style),
     createText(party.contactLines.join('\n'), style),

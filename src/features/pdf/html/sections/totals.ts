@@ -22,10 +22,10 @@ function getRowStyles(row: TotalsRow, template: Template): { box: BoxStyle; text
   return { box: totals.row, text: row.emphasis === 'bold' ? typography.bold : typography.body };
 }
 
-function createTotalsRow(row: TotalsRow, template: Template): Layout | null {
+function createTotalsRow(row: TotalsRow, template: Template, isFirst: boolean): Layout | null {
   const { box, text } = getRowStyles(row, template);
   return createBox(
-    box,
+    isFirst ? { ...box, className: `${box.className ?? ''} first-total` } : box,
     createRow({ gap: LABEL_GAP, widths: ['fill', measureText(row.value, text)] }, [
       createText(row.label, text),
       createUnwrappedText(row.value, addClassName(text, 'right')),
@@ -45,10 +45,11 @@ export function measureTotals(totals: TotalsContent, template: Template): number
 
 /** Only a breakdown with more rates than a page holds is ever split. */
 export function createTotals(totals: TotalsContent, template: Template): Layout | null {
+  const firstRow = totals.breakdownRows[0] ?? totals.resultRows[0];
   const createRows = (rows: TotalsRow[]): Layout | null =>
     createStack(
       0,
-      rows.map((row) => createTotalsRow(row, template)),
+      rows.map((row) => createTotalsRow(row, template, row === firstRow)),
     );
   const rowInset = getHorizontalInset(template.totals.row) / 2;
   return createStack(6, [
