@@ -49,7 +49,8 @@ export function readFirstImageSize(pdf: Buffer): { width: number; height: number
 export function decodeFirstPageQrCode(pdf: Buffer): string {
   const png = execFileSync('pdftoppm', ['-r', '150', '-singlefile', '-png', '-'], { input: pdf });
   // Without `-Sbinary`, zbarimg guesses the character encoding.
-  return execFileSync('zbarimg', ['--quiet', '--raw', '--oneshot', '--nodbus', '-Sbinary', '-'], {
+  const settings = ['-Sdisable', '-Sqrcode.enable', '-Sbinary'];
+  return execFileSync('zbarimg', ['--quiet', '--raw', '--oneshot', '--nodbus', ...settings, '-'], {
     input: png,
     encoding: 'utf8',
   });

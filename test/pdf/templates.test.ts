@@ -71,7 +71,7 @@ describe.each(TEMPLATE_IDS)('template %d', (templateId) => {
     const pdf = await printPdf({ ...SAMPLE_REQUESTS.sepa, templateId, paperSize: 'letter' });
 
     expect(decodeFirstPageQrCode(pdf)).toBe(
-      'BCD\n002\n1\nSCT\nBKAUATWW\nJörg Müller\nAT611904300234573201\nEUR100.00\n\n\nRE-2027-0007',
+      'BCD\n002\n1\nSCT\nCOBADEFFXXX\nJörg Müller\nDE89370400440532013000\nEUR100.00\n\n\nRE-2027-0007',
     );
   });
 
