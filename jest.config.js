@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
@@ -12,7 +14,11 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
-    moduleNameMapper,
+    // The bottom sheet's worklets work only when Babel compiles its source, as Metro does.
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@gorhom|'),
+    ),
+    moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.ts'],
   };

@@ -10,6 +10,7 @@ export type DecimalParseResult = { value: DecimalString } | { error: 'invalid' |
 const ARABIC_DECIMAL_SEPARATOR = '\u066B';
 const ARABIC_AND_PERSIAN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const GROUPING_ONLY_CHARACTERS = /[\s'\u2018\u2019\u02BC\u066C]+/g;
+const FULL_WIDTH_FORMS = /[\uFF0C-\uFF19]/g;
 const DIRECTION_MARKS = /[\u200E\u200F\u061C]/g;
 const SINGLE_THOUSANDS_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
@@ -23,7 +24,7 @@ const INTEGER_PATTERNS = [
 function normalizeNumberText(text: string, decimalSeparator: DecimalSeparator): string {
   return (
     text
-      .normalize('NFKC')
+      .replace(FULL_WIDTH_FORMS, (character) => character.normalize('NFKC'))
       .replace(DIRECTION_MARKS, '')
       .trim()
       // Both digit blocks start at a multiple of 16.

@@ -14,7 +14,7 @@ export interface ChromiumPrinter {
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const POINTS_PER_INCH = 72;
 
-function findChromiumPath(): string {
+export function findChromiumPath(): string {
   const directories = (process.env.PATH ?? '').split(delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??

@@ -43,7 +43,7 @@ export function ChipGroup<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   target: { justifyContent: 'center', paddingVertical: 2 },
   chip: {
     alignItems: 'center',

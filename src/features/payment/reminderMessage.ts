@@ -1,6 +1,6 @@
-import { formatCalendarDate, type CalendarDate } from '@/domain/calendarDate';
+import type { CalendarDate } from '@/domain/calendarDate';
 import { getDocumentLocale, type BillingDocument } from '@/domain/document';
-import { formatCurrencyAmount } from '@/domain/money';
+import { createDocumentFormatter } from '@/domain/documentFormatter';
 
 import { REMINDER_TEXTS } from './reminderTexts';
 
@@ -11,7 +11,8 @@ export function createReminderMessage(
 ): { subject: string; message: string } {
   const { number, businessSnapshot: business } = invoice;
   const text = REMINDER_TEXTS[invoice.language];
-  const locale = getDocumentLocale(invoice);
+  const formatter = createDocumentFormatter(invoice.currency, getDocumentLocale(invoice));
+  const balance = formatter.formatAmount(invoice.balance);
   const dueDate = invoice.dueDate ?? invoice.issueDate;
   const formatRequest = today > dueDate ? text.formatOverdue : text.formatUpcoming;
 
@@ -24,8 +25,8 @@ export function createReminderMessage(
     text.formatGreeting(invoice.clientSnapshot.name),
     formatRequest({
       number,
-      balance: formatCurrencyAmount(invoice.balance, invoice.currency, locale),
-      dueDate: formatCalendarDate(dueDate, locale),
+      balance: formatter.identifiesCurrency ? balance : `${balance} (${invoice.currency})`,
+      dueDate: formatter.formatDate(dueDate),
     }),
     paymentLines.filter(Boolean).join('\n'),
     text.alreadyPaid,

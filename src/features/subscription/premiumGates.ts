@@ -1,5 +1,7 @@
 import type { TemplateId } from '@/domain/document';
 import type { Entitlement, PremiumAccess } from '@/domain/entitlement';
+import { getEntitlement } from '@/storage/repositories/entitlementRepository';
+import type { StorageContext } from '@/storage/storageContext';
 
 export const FREE_EXPORT_COUNT = 3;
 const FREE_TEMPLATE_IDS: TemplateId[] = [1, 2];
@@ -21,6 +23,14 @@ export function getPremiumAccess(entitlement: Entitlement, currentTime: Date): P
     expiresAt,
     freeExportsLeft: Math.max(0, FREE_EXPORT_COUNT - exportsUsed),
   };
+}
+
+/** Returns the access at this moment. An action that is gated asks this, not a rendered value. */
+export async function readPremiumAccess({
+  database,
+  clock,
+}: StorageContext): Promise<PremiumAccess> {
+  return getPremiumAccess(await getEntitlement(database), clock.getCurrentTime());
 }
 
 export function canExport(access: PremiumAccess): boolean {

@@ -5,7 +5,11 @@ import { createNumberKey, formatDocumentNumber, NUMBERING_FIELDS } from '@/domai
 import type { SqlExecutor } from '../database';
 
 export class DuplicateNumberError extends Error {
-  constructor(kind: DocumentKind, documentNumber: string) {
+  constructor(
+    kind: DocumentKind,
+    documentNumber: string,
+    readonly nextNumber: string,
+  ) {
     super(`number must be unique for kind ${kind}, received ${documentNumber}`);
   }
 }
@@ -53,9 +57,9 @@ export async function reserveNumber(
     { numberKey, kind },
   );
   if (owner?.id === id) return;
-  if (owner) throw new DuplicateNumberError(kind, number);
 
   const nextNumber = await findNextNumber(transaction, profile, kind);
+  if (owner) throw new DuplicateNumberError(kind, number, nextNumber.number);
   if (createNumberKey(nextNumber.number) !== numberKey) return;
   await transaction.runStatement(
     `UPDATE business_profile SET ${NUMBERING_FIELDS[kind].sequence} = :sequence`,

@@ -47,7 +47,9 @@ export function useDraftSaving(
 
   function reportDuplicateNumber(error: unknown): false {
     if (!(error instanceof DuplicateNumberError)) throw error;
-    form.setError('number', { message: `Another ${unchangedDraft.kind} already has this number.` });
+    form.setError('number', {
+      message: `Another ${unchangedDraft.kind} already has this number. The next free one is ${error.nextNumber}.`,
+    });
     return false;
   }
 

@@ -11,7 +11,7 @@ import { TEMPLATE_NAMES } from '@/domain/document';
 import { describeExportsLeft } from '@/features/subscription/subscriptionText';
 
 import { usePdfExport } from '../hooks/usePdfExport';
-import type { Preview } from '../hooks/usePreview';
+import type { Preview } from '../loadPreview';
 
 const FAILURE_TITLE = 'Couldn’t make the PDF';
 

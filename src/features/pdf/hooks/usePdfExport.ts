@@ -11,7 +11,7 @@ import { useServices, useStorage } from '@/services/ServicesContext';
 import { incrementExportCount } from '@/storage/repositories/entitlementRepository';
 import { RecordNotFoundError } from '@/storage/rows';
 
-import { loadPreview } from './usePreview';
+import { loadPreview } from '../loadPreview';
 
 /** Returns the function that prints the document and shares or saves it, within the export limit. */
 export function usePdfExport(documentId: string): (method: FileExportMethod) => Promise<void> {

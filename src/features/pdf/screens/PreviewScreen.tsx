@@ -11,7 +11,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { DocumentHtmlView } from '../components/DocumentHtmlView';
 import { ExportBar } from '../components/ExportBar';
-import { usePreview, type Preview } from '../hooks/usePreview';
+import { usePreview } from '../hooks/usePreview';
+import type { Preview } from '../loadPreview';
 
 export function PreviewScreen({ documentId }: { documentId: string }): ReactNode {
   const previewQuery = usePreview(documentId);

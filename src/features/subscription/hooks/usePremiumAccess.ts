@@ -2,19 +2,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PremiumAccess } from '@/domain/entitlement';
 import { useStorage } from '@/services/ServicesContext';
-import { getEntitlement } from '@/storage/repositories/entitlementRepository';
-import type { StorageContext } from '@/storage/storageContext';
 import { useStores } from '@/stores/StoresProvider';
 
-import { getPremiumAccess } from '../premiumGates';
-
-/** Returns the access at this moment. An action that is gated asks this, not a rendered value. */
-export async function readPremiumAccess({
-  database,
-  clock,
-}: StorageContext): Promise<PremiumAccess> {
-  return getPremiumAccess(await getEntitlement(database), clock.getCurrentTime());
-}
+import { readPremiumAccess } from '../premiumGates';
 
 export function usePremiumAccess(): UseQueryResult<PremiumAccess> {
   const storage = useStorage();

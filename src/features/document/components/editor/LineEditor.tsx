@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { useDialogs } from '@/components/feedback/dialogContext';
 import { Notice } from '@/components/feedback/Notice';
 import { TypeAheadField } from '@/components/form/TypeAheadField';
 import { IconButton } from '@/components/IconButton';
@@ -40,6 +41,7 @@ export function LineEditor({
 }: LineEditorProps): ReactNode {
   const { decimalSeparator } = useServices().locale;
   const { formatAmount } = useFormatters();
+  const { requestConfirmation } = useDialogs();
   const [pickedItem, setPickedItem] = useState<Item | null>(null);
   const draftLine = useDraftLine(form, index);
   if (!draftLine) return null;
@@ -51,6 +53,13 @@ export function LineEditor({
   function pickItem(item: Item): void {
     form.setValue(`lines.${index}`, { ...line, ...toItemFields(item, pricing, decimalSeparator) });
     setPickedItem(item);
+  }
+
+  async function confirmRemoval(): Promise<void> {
+    const isBlank = line.description === '' && line.unitPrice === '';
+    const title = `Remove line ${index + 1}?`;
+    if (isBlank || (await requestConfirmation({ title, confirmLabel: 'Remove', tone: 'danger' })))
+      onRemove();
   }
 
   return (
@@ -75,7 +84,12 @@ export function LineEditor({
             />
           </>
         )}
-        <IconButton icon="trash-outline" color="danger" label="Remove line" onPress={onRemove} />
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label="Remove line"
+          onPress={confirmRemoval}
+        />
       </Row>
       <TypeAheadField
         control={form.control}

@@ -1,7 +1,7 @@
 import { getDocumentLocale, type BillingDocument } from '@/domain/document';
+import { createDocumentFormatter, type DocumentFormatter } from '@/domain/documentFormatter';
 import { calculateDocumentTotals, type DocumentTotals } from '@/domain/totals';
 
-import { createFormatter, type Formatter } from './formatter';
 import { isolateDirection } from './userText';
 import type { Labels } from '../labels/labels';
 import { LABELS_BY_LANGUAGE } from '../labels/labelsByLanguage';
@@ -11,7 +11,7 @@ export interface ContentSource {
   document: BillingDocument;
   totals: DocumentTotals;
   labels: Labels;
-  formatter: Formatter;
+  formatter: DocumentFormatter;
   taxName: string;
   hasTaxedLine: boolean;
 }
@@ -23,7 +23,7 @@ export function createContentSource(document: BillingDocument): ContentSource {
     document,
     totals,
     labels,
-    formatter: createFormatter(document.currency, getDocumentLocale(document)),
+    formatter: createDocumentFormatter(document.currency, getDocumentLocale(document)),
     taxName: isolateDirection(document.businessSnapshot.taxName || labels.tax),
     hasTaxedLine:
       document.chargesTax && totals.taxGroups.some(({ taxRate }) => Number(taxRate) > 0),

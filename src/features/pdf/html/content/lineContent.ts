@@ -1,7 +1,7 @@
+import type { DocumentFormatter } from '@/domain/documentFormatter';
 import type { Discount } from '@/domain/totals';
 
 import type { ContentSource } from './contentSource';
-import type { Formatter } from './formatter';
 import { normalizeText } from './userText';
 
 export interface NumberColumn {
@@ -17,7 +17,7 @@ export interface LineContent {
   columns: NumberColumn[];
 }
 
-function formatDiscount(discount: Discount, formatter: Formatter): string {
+function formatDiscount(discount: Discount, formatter: DocumentFormatter): string {
   if (discount.type === 'percent') {
     return Number(discount.rate) > 0 ? formatter.formatRate(discount.rate) : '';
   }

@@ -1,16 +1,11 @@
-import { getOrCreate } from '@/domain/cache';
-import { formatCalendarDate, type CalendarDate } from '@/domain/calendarDate';
-import type { CurrencyCode } from '@/domain/currency';
-import type { DecimalString } from '@/domain/decimal';
-import {
-  formatCurrencyAmount,
-  formatDecimal,
-  formatUnitPrice,
-  type MinorUnits,
-} from '@/domain/money';
+import { getOrCreate } from './cache';
+import { formatCalendarDate, type CalendarDate } from './calendarDate';
+import type { CurrencyCode } from './currency';
+import type { DecimalString } from './decimal';
+import { formatCurrencyAmount, formatDecimal, formatUnitPrice, type MinorUnits } from './money';
 
 /** Formats values in the currency and locale of one document. */
-export interface Formatter {
+export interface DocumentFormatter {
   /** False when several currencies share the printed symbol, as with `$` and `kr`. */
   identifiesCurrency: boolean;
   formatAmount: (amount: MinorUnits) => string;
@@ -29,7 +24,7 @@ function getDollarSymbol(currency: CurrencyCode): string {
   return currency === 'XCD' ? 'EC$' : `${currency.slice(0, 2)}$`;
 }
 
-export function createFormatter(currency: CurrencyCode, locale: string): Formatter {
+export function createDocumentFormatter(currency: CurrencyCode, locale: string): DocumentFormatter {
   const zeroAmount = formatCurrencyAmount(0, currency, locale);
   // `Intl` prints a region's own dollar or peso as `$`, which a client abroad reads as USD.
   const hasBareDollar = currency !== 'USD' && BARE_DOLLAR_AMOUNT.test(zeroAmount);

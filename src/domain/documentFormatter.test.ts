@@ -1,4 +1,4 @@
-import { createFormatter } from './formatter';
+import { createDocumentFormatter } from './documentFormatter';
 
 it.each([
   ['USD', 'en-US', '$1,234.56'],
@@ -12,11 +12,11 @@ it.each([
   ['BRL', 'pt-BR', 'R$ 1.234,56'],
   ['EUR', 'de-DE', '1.234,56 €'],
 ])('formats %s in %s as %s', (currency, locale, expectedText) => {
-  const text = createFormatter(currency, locale).formatAmount(123_456);
+  const text = createDocumentFormatter(currency, locale).formatAmount(123_456);
 
   expect(text.replace(/\s/g, ' ')).toBe(expectedText);
 });
 
 it('qualifies the dollar sign of a unit price', () => {
-  expect(createFormatter('CAD', 'en-CA').formatPrice('0.725')).toBe('CA$0.725');
+  expect(createDocumentFormatter('CAD', 'en-CA').formatPrice('0.725')).toBe('CA$0.725');
 });

@@ -1,0 +1,92 @@
+import { listAllClients, saveClient } from '@/storage/repositories/clientRepository';
+import { getDocument } from '@/storage/repositories/documentRepository';
+import { updateProfile } from '@/storage/repositories/profileRepository';
+import { fillFields, focusField, getPreviewText, goBack, pressButton, renderApp } from '@test/app';
+import { insertClient, insertInvoice, insertItem } from '@test/builders';
+import { fillSimpleDocument } from '@test/flows';
+import { createTestServices } from '@test/services/testServices';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  await updateProfile(services, { name: 'Reed Plumbing' });
+});
+
+it('reaches the share sheet in 7 taps with a saved client and item', async () => {
+  await insertClient(services, { name: 'Harbor Café' });
+  await insertItem(services, { name: 'Call-out' });
+  await renderApp(services);
+
+  await pressButton('Add invoice');
+  await focusField('Client name');
+  await pressButton('Harbor Café');
+  await focusField('Description');
+  await pressButton(/^Call-out/);
+  await pressButton('Preview');
+  await pressButton('Share');
+
+  expect(services.fileExporter.shareFile).toHaveBeenCalledTimes(1);
+});
+
+it('creates an inline client once, however often the document is saved', async () => {
+  await renderApp(services, '/documents/new');
+  await fillSimpleDocument({ Email: 'accounts@harbor.example' });
+  await pressButton('Add “Harbor Café” as a new client');
+
+  await pressButton('Preview');
+  await goBack();
+  await fillFields({ Notes: 'Thank you' });
+  await pressButton('Save');
+
+  expect(await listAllClients(services.database)).toMatchObject([
+    { name: 'Harbor Café', email: 'accounts@harbor.example' },
+  ]);
+});
+
+it('saves no client for a name that is only typed', async () => {
+  await renderApp(services, '/documents/new');
+  await fillSimpleDocument();
+
+  await pressButton('Save');
+
+  expect(await listAllClients(services.database)).toEqual([]);
+});
+
+it('carries no detail of the previous client over to the next', async () => {
+  const client = await insertClient(services, { address: '4 Quay Street', taxId: 'GB1' });
+  const invoice = await insertInvoice(services, { client });
+  await renderApp(services, `/documents/${invoice.id}`);
+
+  await pressButton('Change client');
+  await fillFields({ 'Client name': 'Maya Okafor' });
+  await pressButton('Save');
+
+  expect(await getDocument(services.database, invoice.id)).toMatchObject({
+    clientId: null,
+    clientSnapshot: { name: 'Maya Okafor', address: null, taxId: null },
+  });
+});
+
+it('takes the current details of the client on request', async () => {
+  const client = await insertClient(services, { address: '4 Quay Street' });
+  const invoice = await insertInvoice(services, { client });
+  await saveClient(services, { ...client, address: '9 Hill Road' });
+  await renderApp(services, `/documents/${invoice.id}`);
+
+  await pressButton('Use current details');
+  await pressButton('Preview');
+
+  expect(getPreviewText()).toContain('9 Hill Road');
+});
+
+it('prints in the language of the picked client', async () => {
+  await insertClient(services, { language: 'fr' });
+  await renderApp(services, '/documents/new');
+  await fillSimpleDocument();
+
+  await pressButton('Harbor Café');
+  await pressButton('Preview');
+
+  expect(getPreviewText()).toContain('Facture');
+});
