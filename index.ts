@@ -8,7 +8,7 @@ import { createUnavailableSubscriptionService } from '@/services/unavailableSubs
 
 const services: Services = {
   ...createDeviceServices(),
-  // A store release hands in its billing implementation here.
+  // Replace with the store's `SubscriptionService` implementation before a release.
   subscription: createUnavailableSubscriptionService(),
 };
 

@@ -77,9 +77,9 @@ export async function longPressButton(name: RegExp): Promise<void> {
   await advanceTime();
 }
 
-/** Presses a tab, a radio button or a switch. */
+/** Presses a tab (a button on iOS), a radio button or a switch. */
 export async function selectOption(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole(/^(tab|radio|switch)$/, { name }));
+  fireEvent.press(screen.getByRole(/^(tab|button|radio|switch)$/, { name }));
   await advanceTime();
 }
 

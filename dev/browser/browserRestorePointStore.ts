@@ -17,10 +17,10 @@ export const browserRestorePointStore: RestorePointStore = {
     const bytes = new Uint8Array(await response.arrayBuffer());
     return { uri: writeTemporaryFile(id, bytes), name: id, byteCount: bytes.length };
   },
-  deleteAllExcept: async (keptId) => {
+  deleteAllExcept: async (keptIds) => {
     const cache = await caches.open(CACHE_NAME);
     for (const request of await cache.keys()) {
-      if (!request.url.endsWith(`/${keptId}`)) await cache.delete(request);
+      if (!keptIds.some((id) => request.url.endsWith(id))) await cache.delete(request);
     }
   },
 };

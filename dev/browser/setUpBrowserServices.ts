@@ -35,6 +35,12 @@ export async function setUpBrowserServices(): Promise<Services> {
   // react-native-web lacks this method, which only themes a phone's native dialogs.
   Object.assign(Appearance, { setColorScheme: () => {} });
 
+  // As on a phone, a multiline field grows with its text, and an input has no focus ring.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea{field-sizing:content}[role=searchbox]{outline:0}</style>',
+  );
+
   // `VACUUM INTO` refuses a file that an interrupted backup has left behind.
   await deleteDatabaseAsync(NEW_FILE_NAME);
 

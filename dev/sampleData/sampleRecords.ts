@@ -122,8 +122,8 @@ export const SAMPLE_DOCUMENTS: SampleDocument[] = [
   { kind: 'invoice', ageInDays: 33, client: 'lindner', lines: [['panel', '4']] },
   { kind: 'invoice', ageInDays: 24, client: 'harbor', lines: [['shelving', '3.5'], ['labour', '6']] },
   { kind: 'invoice', ageInDays: 17, client: 'brennan', lines: [['labour', '38'], ['shelving', '12']], paidPercent: '40' },
-  { kind: 'estimate', ageInDays: 12, client: 'okafor', lines: [['shelving', '8'], ['labour', '10']], deposit: { type: 'percent', rate: '30' }, isConverted: true },
   { kind: 'invoice', ageInDays: 6, client: 'tidewater', lines: [['hatch', '1']] },
   { kind: 'invoice', ageInDays: 4, client: 'northgate', lines: [['labour', '3'], ['travel', '9']], paidPercent: '100' },
+  { kind: 'estimate', ageInDays: 12, client: 'okafor', lines: [['shelving', '8'], ['labour', '10']], deposit: { type: 'percent', rate: '30' }, isConverted: true },
   { kind: 'estimate', ageInDays: 2, client: 'harbor', lines: [['shelving', '14'], ['labour', '24'], ['travel', '12']], deposit: { type: 'fixed', amount: 50000 } },
 ];

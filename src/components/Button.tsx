@@ -8,6 +8,7 @@ import { radii, sizes, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { useAsyncAction, type Action } from './feedback/useAsyncAction';
 import { Icon, type IconName } from './Icon';
+import { Row } from './layout/Row';
 import { Touchable } from './Touchable';
 
 export interface ButtonProps {
@@ -51,11 +52,15 @@ export function Button({
       onPress={runAction}
       style={[styles.button, variantStyles[variant], style]}
     >
-      {isRunning && <ActivityIndicator color={colors[contentColor]} />}
-      {!isRunning && icon && <Icon name={icon} color={contentColor} />}
-      <AppText variant="bodyStrong" color={contentColor} style={styles.label}>
-        {label}
-      </AppText>
+      <Row gap="sm" style={isRunning && styles.invisible}>
+        {icon && <Icon name={icon} color={contentColor} />}
+        <AppText variant="bodyStrong" color={contentColor} style={styles.label}>
+          {label}
+        </AppText>
+      </Row>
+      {isRunning && (
+        <ActivityIndicator color={colors[contentColor]} style={StyleSheet.absoluteFill} />
+      )}
     </Touchable>
   );
 }
@@ -63,13 +68,13 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  // The content keeps its size, so that nothing moves when the spinner appears.
+  invisible: { opacity: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -53,8 +53,13 @@ export interface DeviceRegion {
   currencyCode: string | null;
 }
 
+/** Android can report a vendor's own region name, which `Intl` would reject. */
+export function isRegionCode(value: unknown): value is string {
+  return typeof value === 'string' && /^[A-Z]{2}$/.test(value);
+}
+
 export function createInitialProfile(id: string, region: DeviceRegion): BusinessProfile {
-  const regionCode = region.regionCode ?? 'US';
+  const regionCode = isRegionCode(region.regionCode) ? region.regionCode : 'US';
   const { currencyCode } = region;
   return {
     id,

@@ -37,6 +37,8 @@ export function formatCalendarDate(date: CalendarDate, locale: string): string {
   const formatter = getOrCreate(dateFormatters, locale, () => {
     const isNumeric = locale.split('-')[0] === 'de';
     return new Intl.DateTimeFormat(locale, {
+      // Some regions default to another calendar, such as the Buddhist one in Thailand.
+      calendar: 'gregory',
       day: isNumeric ? '2-digit' : 'numeric',
       month: isNumeric ? '2-digit' : 'short',
       year: 'numeric',

@@ -1,8 +1,6 @@
-import Big from 'big.js';
-
 import { getOrCreate } from './cache';
 import { getCurrency, type CurrencyCode } from './currency';
-import type { DecimalString } from './decimal';
+import { countFractionDigits, type DecimalString } from './decimal';
 import type { MinorUnits } from './money';
 
 export type Discount =
@@ -47,20 +45,44 @@ export interface DocumentTotals {
   total: MinorUnits;
 }
 
-const ONE_PERCENT = new Big('0.01');
+function getPowerOfTen(exponent: number): bigint {
+  return BigInt(`1${'0'.repeat(exponent)}`);
+}
 
-function roundToMinorUnits(value: Big): MinorUnits {
-  return value.round(0, Big.roundHalfUp).toNumber();
+/** Returns `value` as an exact fraction: `9.975` is 9975 / 1000. */
+function toFraction(value: DecimalString): { numerator: bigint; denominator: bigint } {
+  return {
+    numerator: BigInt(value.replace('.', '')),
+    denominator: getPowerOfTen(countFractionDigits(value)),
+  };
+}
+
+/** Returns `numerator / denominator`, rounded half up. */
+function divideAndRound(numerator: bigint, denominator: bigint): MinorUnits {
+  return Number((2n * numerator + denominator) / (2n * denominator));
+}
+
+/** Returns quantity × unit price, rounded half up to a minor unit. */
+function calculateUndiscountedAmount(line: PricedLine, currency: CurrencyCode): MinorUnits {
+  const quantity = toFraction(line.quantity);
+  const price = toFraction(line.unitPrice);
+  const minorUnitsPerUnit = getPowerOfTen(getCurrency(currency).fractionDigits);
+  return divideAndRound(
+    quantity.numerator * price.numerator * minorUnitsPerUnit,
+    quantity.denominator * price.denominator,
+  );
 }
 
 /** Returns `rate` percent of `amount`, rounded half up to a minor unit. */
 function calculatePercentage(amount: MinorUnits, rate: DecimalString): MinorUnits {
-  return roundToMinorUnits(ONE_PERCENT.times(rate).times(amount));
+  const { numerator, denominator } = toFraction(rate);
+  return divideAndRound(BigInt(amount) * numerator, 100n * denominator);
 }
 
 /** Returns the tax that `grossAmount` contains at `taxRate`, rounded half up to a minor unit. */
 function calculateIncludedTax(grossAmount: MinorUnits, taxRate: DecimalString): MinorUnits {
-  return roundToMinorUnits(new Big(grossAmount).times(taxRate).div(new Big(taxRate).plus(100)));
+  const { numerator, denominator } = toFraction(taxRate);
+  return divideAndRound(BigInt(grossAmount) * numerator, 100n * denominator + numerator);
 }
 
 /** Returns the part of `baseAmount` that a discount or a deposit stands for. */
@@ -77,9 +99,7 @@ export function calculatePortion(baseAmount: MinorUnits, portion: Discount | Dep
 
 /** A fixed discount above quantity × unit price gives a negative `amount`, which is invalid. */
 export function calculateLineTotals(line: PricedLine, pricing: Pricing): LineTotals {
-  const { fractionDigits } = getCurrency(pricing.currency);
-  const unitPriceInMinorUnits = new Big(`${line.unitPrice}e${fractionDigits}`);
-  const undiscountedAmount = roundToMinorUnits(unitPriceInMinorUnits.times(line.quantity));
+  const undiscountedAmount = calculateUndiscountedAmount(line, pricing.currency);
   const discount = calculatePortion(undiscountedAmount, line.discount);
   const amount = undiscountedAmount - discount;
 

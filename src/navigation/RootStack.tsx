@@ -1,9 +1,10 @@
-import { router, Stack, ThemeProvider as RouterThemeProvider } from 'expo-router';
+import { Stack, ThemeProvider as RouterThemeProvider } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary';
 import { IconButton } from '@/components/IconButton';
 import { useSubscriptionCheck } from '@/features/subscription/hooks/useSubscriptionCheck';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 import { HEADER_OPTIONS, useRouterTheme } from './navigationTheme';
 
@@ -33,6 +34,11 @@ export function renderScreenBoundary({ children }: { children: ReactNode }): Rea
   return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }
 
+function CloseButton(): ReactNode {
+  const closeScreen = useCloseScreen();
+  return <IconButton icon="close" label="Close" onPress={closeScreen} />;
+}
+
 /** No screen is a native modal: on iOS that would cover dialogs, toasts and bottom sheets. */
 export function RootStack(): ReactNode {
   const routerTheme = useRouterTheme();
@@ -59,9 +65,7 @@ export function RootStack(): ReactNode {
             animation: 'slide_from_bottom',
             headerBackVisible: false,
             headerLeft: () => null,
-            headerRight: () => (
-              <IconButton icon="close" label="Close" onPress={() => router.back()} />
-            ),
+            headerRight: () => <CloseButton />,
           }}
         />
       </Stack>

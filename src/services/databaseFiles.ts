@@ -8,7 +8,7 @@ export interface DatabaseFiles {
   /** Returns the name under which `ATTACH` and `VACUUM INTO` find the file at `uri`. */
   getSqlitePath: (uri: string) => string;
   /**
-   * Copies the app's closed database byte for byte to a temporary file named `fileName`, and
+   * Copies the app's database byte for byte to a temporary file named `fileName`, and
    * resolves with its URI. A write-ahead log that still has content follows as `<fileName>-wal`.
    */
   copyAppDatabase: (fileName: string) => Promise<string[]>;

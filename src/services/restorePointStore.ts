@@ -6,5 +6,5 @@ export interface RestorePointStore {
   storeFile: (id: string, uri: string) => Promise<void>;
   /** Resolves with a temporary copy of the stored file. */
   copyFile: (id: string) => Promise<PickedFile>;
-  deleteAllExcept: (keptId: string | null) => Promise<void>;
+  deleteAllExcept: (keptIds: string[]) => Promise<void>;
 }

@@ -1,4 +1,6 @@
-export type SqlValue = string | number | boolean | null | Uint8Array;
+import { createTaskQueue } from './taskQueue';
+
+type SqlValue = string | number | boolean | null | Uint8Array;
 
 /** Values for a statement's `:name` parameters, keyed without the colon. Booleans bind as 0 or 1. */
 export type SqlParameters = Record<string, SqlValue>;
@@ -49,12 +51,10 @@ export async function runInTransaction<Result>(
  * connection on which foreign keys are off.
  */
 export function createDatabase(driver: SqliteDriver): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function runExclusive<Result>(task: DatabaseTask<Result>): Promise<Result> {
-    const result = queueTail.then(() => task(driver));
-    queueTail = Promise.allSettled([result]);
-    return result;
+    return enqueueTask(() => task(driver));
   }
 
   return {

@@ -41,11 +41,13 @@ export async function insertRows(
 ): Promise<void> {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
+  // `input` parses each row once instead of once per column.
   // Without a WHERE clause, SQLite parses ON CONFLICT as the condition of a join.
   await executor.runStatement(
-    `INSERT INTO ${table} (${columns.join(', ')})
+    `WITH input AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(:rows))
+     INSERT INTO ${table} (${columns.join(', ')})
      SELECT ${columns.map((column) => `value ->> '${column}'`).join(', ')}
-     FROM json_each(:rows) WHERE true ${conflictClause}`,
+     FROM input WHERE true ${conflictClause}`,
     { rows: JSON.stringify(rows) },
   );
 }

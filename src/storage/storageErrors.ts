@@ -9,3 +9,8 @@ export function isDiskFullError(error: unknown): boolean {
 export function isNotDatabaseError(error: unknown): boolean {
   return String(error).includes('not a database');
 }
+
+/** SQLITE_CORRUPT. */
+export function isCorruptionError(error: unknown): boolean {
+  return String(error).includes('disk image is malformed');
+}

@@ -9,6 +9,16 @@ export function createPersistedStore<State>(
   key: string,
   createState: StateCreator<State, [['zustand/persist', unknown]]>,
 ): StoreApi<State> {
-  const storage = createJSONStorage<State>(() => keyValueStore);
+  function setItem(name: string, value: string): void {
+    try {
+      keyValueStore.setItem(name, value);
+    } catch (error) {
+      // A full disk must not crash the tap or keystroke that caused the write. The state stays in
+      // memory, and the next change writes all of it again.
+      console.error(error);
+    }
+  }
+
+  const storage = createJSONStorage<State>(() => ({ ...keyValueStore, setItem }));
   return createStore<State>()(persist(createState, { name: key, version: 1, storage }));
 }

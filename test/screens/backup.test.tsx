@@ -13,6 +13,7 @@ import {
   returnToForeground,
 } from '@test/app';
 import { insertEstimate, insertInvoice } from '@test/builders';
+import { fillSimpleDocument } from '@test/flows';
 import { toPickedFile } from '@test/services/nodeFileServices';
 import { createTestServices } from '@test/services/testServices';
 
@@ -110,9 +111,9 @@ describe('restoring', () => {
   it('shows what the backup holds and what it replaces', async () => {
     await pressButton(/^Restore from a backup/);
 
-    expect(screen.getAllByText(/payments/).map((text) => text.props.children)).toEqual([
-      '1 invoice, 1 estimate, 0 payments, 0 clients, 0 items',
-      '1 invoice, 0 estimates, 0 payments, 0 clients, 0 items',
+    expect(screen.getAllByLabelText(/^Estimates/).map((row) => row.props['aria-label'])).toEqual([
+      'Estimates 1',
+      'Estimates 0',
     ]);
   });
 
@@ -138,6 +139,45 @@ describe('restoring', () => {
     await goBack();
 
     expect(listButtonLabels(/INV-/)).toEqual([expect.stringContaining('Current client')]);
+  });
+
+  it('can be undone after a second restore', async () => {
+    for (let count = 0; count < 2; count += 1) {
+      await pressButton(/^Restore from a backup/);
+      await pressButton('Replace my records');
+    }
+    await restartApp(services, '/settings/backup');
+
+    await pressButton(/^Undo last 2 restores/);
+    await pressButton('Replace my records');
+    await goBack();
+
+    expect(listButtonLabels(/INV-/)).toEqual([expect.stringContaining('Current client')]);
+  });
+
+  it('warns about an unsaved draft, then discards it', async () => {
+    await restartApp(services, '/documents/new');
+    await fillSimpleDocument();
+    await restartApp(services, '/settings/backup');
+    await pressButton(/^Restore from a backup/);
+    expect(screen.getByText(/Restoring discards them/)).toBeOnTheScreen();
+
+    await pressButton('Replace my records');
+    await goBack();
+
+    expect(queryButton('Continue')).toBeNull();
+  });
+
+  it('offers a raw copy when the current database is corrupt', async () => {
+    services.onStatement.mockImplementation((sql) => {
+      if (sql.startsWith('VACUUM')) throw new Error('database disk image is malformed');
+    });
+    await pressButton(/^Restore from a backup/);
+    await pressButton('Replace my records');
+
+    await pressButton('Save a copy of my data');
+
+    expect(services.fileExporter.saveFile).toHaveBeenCalledTimes(1);
   });
 
   it('names the cause when the file is not a backup', async () => {

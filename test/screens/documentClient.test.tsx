@@ -1,7 +1,17 @@
+import { fireEvent } from 'expo-router/testing-library';
+
 import { listAllClients, saveClient } from '@/storage/repositories/clientRepository';
 import { getDocument } from '@/storage/repositories/documentRepository';
 import { updateProfile } from '@/storage/repositories/profileRepository';
-import { fillFields, focusField, getPreviewText, goBack, pressButton, renderApp } from '@test/app';
+import {
+  fillFields,
+  focusField,
+  getButton,
+  getPreviewText,
+  goBack,
+  pressButton,
+  renderApp,
+} from '@test/app';
 import { insertClient, insertInvoice, insertItem } from '@test/builders';
 import { fillSimpleDocument } from '@test/flows';
 import { createTestServices } from '@test/services/testServices';
@@ -44,6 +54,17 @@ it('creates an inline client once, however often the document is saved', async (
   ]);
 });
 
+it('creates an inline client once when Preview and Save are tapped together', async () => {
+  await renderApp(services, '/documents/new');
+  await fillSimpleDocument();
+  await pressButton('Add “Harbor Café” as a new client');
+
+  fireEvent.press(getButton('Preview'));
+  await pressButton('Save');
+
+  expect(await listAllClients(services.database)).toHaveLength(1);
+});
+
 it('saves no client for a name that is only typed', async () => {
   await renderApp(services, '/documents/new');
   await fillSimpleDocument();
@@ -55,7 +76,7 @@ it('saves no client for a name that is only typed', async () => {
 
 it('carries no detail of the previous client over to the next', async () => {
   const client = await insertClient(services, { address: '4 Quay Street', taxId: 'GB1' });
-  const invoice = await insertInvoice(services, { client });
+  const invoice = await insertInvoice(services, { client, clientReference: 'PO-77' });
   await renderApp(services, `/documents/${invoice.id}`);
 
   await pressButton('Change client');
@@ -64,6 +85,7 @@ it('carries no detail of the previous client over to the next', async () => {
 
   expect(await getDocument(services.database, invoice.id)).toMatchObject({
     clientId: null,
+    clientReference: null,
     clientSnapshot: { name: 'Maya Okafor', address: null, taxId: null },
   });
 });

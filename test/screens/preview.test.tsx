@@ -9,6 +9,7 @@ import {
   getButton,
   getPreviewHtml,
   getPreviewText,
+  goBack,
   pressButton,
   renderApp,
   silenceErrorLog,
@@ -120,6 +121,19 @@ describe('exporting', () => {
 
     expect(services.fileExporter.shareFile).toHaveBeenCalledTimes(3);
     expect(screen).toHavePathname('/premium');
+  });
+
+  it('shares nothing when the user leaves during a slow print', async () => {
+    services.printer.printToFile.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 4000, 'slow.pdf')),
+    );
+    await openPreview();
+    await pressButton('Share');
+
+    await goBack();
+    await advanceTime(4000);
+
+    expect(services.fileExporter.shareFile).not.toHaveBeenCalled();
   });
 
   it('can share again when an earlier share never reports back', async () => {

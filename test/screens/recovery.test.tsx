@@ -76,6 +76,19 @@ describe('after the app is killed', () => {
   });
 });
 
+it('saves an invoice although its draft cannot be written', async () => {
+  silenceErrorLog();
+  jest.spyOn(services.keyValueStore, 'setItem').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+  await renderApp(services, '/documents/new');
+  await fillSimpleDocument();
+
+  await pressButton('Save');
+
+  expect(getButton(/INV-0001/)).toBeOnTheScreen();
+});
+
 describe('a database that does not open', () => {
   beforeEach(async () => {
     silenceErrorLog();

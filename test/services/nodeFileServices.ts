@@ -54,9 +54,9 @@ export function createNodeRestorePointStore(
       copyFileSync(join(storeDirectory, id), uri);
       return toPickedFile(uri);
     },
-    deleteAllExcept: async (keptId) => {
+    deleteAllExcept: async (keptIds) => {
       for (const id of readdirSync(storeDirectory)) {
-        if (id !== keptId) rmSync(join(storeDirectory, id));
+        if (!keptIds.includes(id)) rmSync(join(storeDirectory, id));
       }
     },
   };

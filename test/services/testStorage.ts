@@ -8,7 +8,7 @@ import { initializeDatabase } from '@/storage/initializeDatabase';
 import { toPickedFile } from './nodeFileServices';
 import { createNodeStorage, type NodeStorage } from './nodeStorage';
 
-export const DEFAULT_TODAY = '2027-03-01';
+const DEFAULT_TODAY = '2027-03-01';
 
 export interface TestStorage extends NodeStorage {
   /** `time` is local unless it names a zone. The clock stands still between calls. */

@@ -34,7 +34,7 @@ export function Notice({
     >
       <Row gap="sm" style={styles.message}>
         <Icon name={icon} color={tone} />
-        <AppText variant="small" aria-live="polite" style={layoutStyles.fill}>
+        <AppText variant="small" accessibilityLiveRegion="polite" style={layoutStyles.fill}>
           {message}
         </AppText>
       </Row>

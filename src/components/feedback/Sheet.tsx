@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useTheme } from '@/theme/ThemeProvider';
-import { spacing } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -51,7 +51,10 @@ export function Sheet({
       topInset={insets.top}
       // By default the sheet is one accessibility element, which hides its fields from VoiceOver.
       accessible={false}
-      backgroundStyle={{ backgroundColor: colors.card }}
+      // The default background is a screen reader stop that does nothing.
+      backgroundComponent={({ style }) => (
+        <View style={[style, styles.background, { backgroundColor: colors.card }]} />
+      )}
       handleIndicatorStyle={{ backgroundColor: colors.fieldBorder }}
       backdropComponent={(backdropProps) => (
         <BottomSheetBackdrop
@@ -83,4 +86,7 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  background: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -12,6 +12,7 @@ import { layoutStyles } from '../layout/layoutStyles';
 import { Row } from '../layout/Row';
 
 const TOAST_DURATION_MS = 2500;
+const BOTTOM_BAR_CLEARANCE = 112;
 
 export function showSuccessToast(message: string): void {
   Toast.show({ type: 'success', text1: message });
@@ -35,13 +36,22 @@ const toastConfig: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
-  const topOffset = useSafeAreaInsets().top + spacing.sm;
-  return <Toast config={toastConfig} topOffset={topOffset} visibilityTime={TOAST_DURATION_MS} />;
+  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_BAR_CLEARANCE;
+  return (
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      swipeable={false}
+      visibilityTime={TOAST_DURATION_MS}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: '70%',
+    maxWidth: '90%',
+    pointerEvents: 'none',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.control,

@@ -18,12 +18,13 @@ interface Deletion {
 
 interface EditorFormProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
-  /** Starts the toasts "… saved" and "… deleted". */
+  /** The noun in the toasts "… saved" and "… deleted". */
   subject: string;
   onSave: (output: Output) => Promise<void>;
-  /** Adds a Delete button, which asks this question first. */
+  /** Adds a Delete button, which requests this confirmation first. */
   deletion?: Deletion | null;
-  closesAfterSave?: boolean;
+  /** Replaces the default of closing the screen. */
+  afterSave?: () => Promise<unknown>;
   children: ReactNode;
 }
 
@@ -33,7 +34,7 @@ export function EditorForm<Values extends FieldValues, Output>({
   subject,
   onSave,
   deletion,
-  closesAfterSave = true,
+  afterSave,
   children,
 }: EditorFormProps<Values, Output>): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
@@ -43,11 +44,12 @@ export function EditorForm<Values extends FieldValues, Output>({
   async function saveRecord(output: Output): Promise<void> {
     await onSave(output);
     showSuccessToast(`${subject} saved`);
-    if (closesAfterSave) leaveScreen();
+    if (afterSave) await afterSave();
+    else leaveScreen();
   }
 
-  async function confirmDeletion({ deleteRecord, ...question }: Deletion): Promise<void> {
-    if (!(await requestConfirmation({ ...question, confirmLabel: 'Delete', tone: 'danger' })))
+  async function confirmDeletion({ deleteRecord, ...confirmation }: Deletion): Promise<void> {
+    if (!(await requestConfirmation({ ...confirmation, confirmLabel: 'Delete', tone: 'danger' })))
       return;
     await deleteRecord();
     showSuccessToast(`${subject} deleted`);

@@ -1,5 +1,5 @@
 import { use, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
@@ -19,8 +19,12 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
   const viewRef = useRef<View>(null);
 
   useEffect(() => {
-    if (error && viewRef.current) return formScroll?.registerInvalidField(viewRef.current);
-  }, [error, formScroll]);
+    if (!error || !viewRef.current) return;
+    AccessibilityInfo.announceForAccessibilityWithOptions(label ? `${label}: ${error}` : error, {
+      queue: true,
+    });
+    return formScroll?.registerInvalidField(viewRef.current);
+  }, [error, formScroll, label]);
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.frame}>
@@ -31,7 +35,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
       ) : null}
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="small" color="danger">
+        <AppText role="alert" variant="small" color="danger">
           {error}
         </AppText>
       ) : null}

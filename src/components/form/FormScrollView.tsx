@@ -1,12 +1,11 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-import { formatCount } from '@/domain/countText';
 import { spacing } from '@/theme/tokens';
 
 import type { FormControl } from './fieldProps';
@@ -49,9 +48,6 @@ export function FormScrollView<Values extends FieldValues>({
       const content = contentRef.current;
       const invalidFields = [...invalidFieldsRef.current];
       if (!content || invalidFields.length === 0) return;
-      AccessibilityInfo.announceForAccessibility(
-        `Check ${formatCount(invalidFields.length, 'field')}.`,
-      );
       const offsets = await Promise.all(invalidFields.map((view) => measureOffset(view, content)));
       scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...offsets) - ERROR_CLEARANCE) });
     }, LAYOUT_DELAY_MS);

@@ -56,7 +56,5 @@ const styles = StyleSheet.create({
     minWidth: 0,
     alignSelf: 'stretch',
     padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
@@ -24,7 +24,8 @@ export function SegmentedTabs<Value extends string>({
       {options.map((option) => (
         <Touchable
           key={option.value}
-          role="tab"
+          // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+          role={Platform.OS === 'ios' ? 'button' : 'tab'}
           aria-label={option.label}
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -27,12 +27,12 @@ interface DecimalRules {
 }
 
 function describeAmbiguity(text: string, separator: DecimalSeparator): string {
-  const reading = parseDecimalInput(text, separator === '.' ? ',' : '.');
-  const fraction = 'value' in reading ? formatDecimalInput(reading.value, separator) : text;
+  const parseResult = parseDecimalInput(text, separator === '.' ? ',' : '.');
+  const fraction = 'value' in parseResult ? formatDecimalInput(parseResult.value, separator) : text;
   return `This can be read two ways. Type ${text.replace(/[.,]/, '')} or ${fraction}.`;
 }
 
-function readDecimal(
+function parseDecimalField(
   text: string,
   separator: DecimalSeparator,
   { fractionDigits = LIMITS.fractionDigits, requiredMessage }: DecimalRules,
@@ -65,7 +65,7 @@ function createDecimalSchema(
     .trim()
     .transform((text, context) => {
       const numberText = ignoredSigns ? text.replace(ignoredSigns, '').trim() : text;
-      const result = readDecimal(numberText, separator, rules);
+      const result = parseDecimalField(numberText, separator, rules);
       if ('value' in result) return result.value;
       context.addIssue({ code: 'custom', message: result.message, continue: false });
       return z.NEVER;

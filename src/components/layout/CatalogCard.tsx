@@ -25,7 +25,7 @@ export function CatalogCard({ graphic, name, detail, onPress }: CatalogCardProps
             {name}
           </AppText>
           {detail ? (
-            <AppText variant="small" color="secondaryText" numberOfLines={2}>
+            <AppText variant="small" color="secondaryText" numberOfLines={1}>
               {detail}
             </AppText>
           ) : null}

@@ -71,7 +71,7 @@ export function DocumentCard({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   content: { padding: spacing.lg },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: spacing.xs },
+  description: { flexGrow: 1, flexBasis: 110, gap: spacing.xs },
   details: { rowGap: 0 },
   summary: { flexShrink: 1, alignItems: 'flex-end', gap: spacing.xs },
 });

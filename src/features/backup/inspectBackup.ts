@@ -1,4 +1,4 @@
-import { createBusinessSnapshot } from '@/domain/business';
+import { createBusinessSnapshot, isRegionCode } from '@/domain/business';
 import { isCurrencyCode } from '@/domain/currency';
 import { isImagePath } from '@/domain/imagePath';
 import { DOCUMENT_LANGUAGES } from '@/domain/language';
@@ -39,7 +39,7 @@ async function hasValidValues(backup: SqlExecutor): Promise<boolean> {
     return (
       Object.entries(profileDetails).every(
         ([key, value]) => typeof details[key] === typeof value,
-      ) && /^([A-Z]{2}|\d{3})$/.test(String(details.regionCode))
+      ) && isRegionCode(details.regionCode)
     );
   }
 

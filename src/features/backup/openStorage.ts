@@ -2,13 +2,13 @@ import { deleteUnusedImages } from '@/features/business/deleteUnusedImages';
 import type { Services } from '@/services/services';
 import type { SqlExecutor } from '@/storage/database';
 import { initializeDatabase } from '@/storage/initializeDatabase';
-import { getRestorePoint } from '@/storage/repositories/backupRepository';
+import { listRestorePoints } from '@/storage/repositories/backupRepository';
 import type { StorageContext } from '@/storage/storageContext';
 
 async function deleteUnusedFiles(services: Services, database: SqlExecutor): Promise<void> {
   await deleteUnusedImages(database, services.imageStore);
-  const restorePoint = await getRestorePoint(database);
-  await services.restorePointStore.deleteAllExcept(restorePoint?.id ?? null);
+  const restorePoints = await listRestorePoints(database);
+  await services.restorePointStore.deleteAllExcept(restorePoints.map(({ id }) => id));
 }
 
 /** Opens and migrates the database. On failure it is closed, and never deleted or recreated. */

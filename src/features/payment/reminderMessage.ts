@@ -1,15 +1,20 @@
+import type { BusinessSnapshot } from '@/domain/business';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { getDocumentLocale, type BillingDocument } from '@/domain/document';
 import { createDocumentFormatter } from '@/domain/documentFormatter';
 
 import { REMINDER_TEXTS } from './reminderTexts';
 
-/** Returns a payment reminder in the invoice's language, with the payment details on its PDF. */
+/**
+ * Returns a payment reminder in the invoice's language. It takes the payment details from the
+ * current `business`, because the invoice's snapshot may name an account that has since closed.
+ */
 export function createReminderMessage(
   invoice: BillingDocument,
+  business: BusinessSnapshot,
   today: CalendarDate,
 ): { subject: string; message: string } {
-  const { number, businessSnapshot: business } = invoice;
+  const { number } = invoice;
   const text = REMINDER_TEXTS[invoice.language];
   const formatter = createDocumentFormatter(invoice.currency, getDocumentLocale(invoice));
   const balance = formatter.formatAmount(invoice.balance);
@@ -20,6 +25,7 @@ export function createReminderMessage(
   if (business.iban && !business.paymentInstructions.replace(/\s/g, '').includes(business.iban)) {
     paymentLines.push(`IBAN ${business.iban}`);
   }
+  if (business.upiId && invoice.currency === 'INR') paymentLines.push(`UPI ${business.upiId}`);
 
   const paragraphs = [
     text.formatGreeting(invoice.clientSnapshot.name),

@@ -7,7 +7,7 @@ import {
   resolveTemplateId,
 } from '@/features/subscription/premiumGates';
 import type { Services } from '@/services/services';
-import { getDocument, saveDocument } from '@/storage/repositories/documentRepository';
+import { getDocument } from '@/storage/repositories/documentRepository';
 import { getProfile } from '@/storage/repositories/profileRepository';
 import type { StorageContext } from '@/storage/storageContext';
 
@@ -28,16 +28,10 @@ export async function loadPreview(
   services: Services,
   documentId: string,
 ): Promise<Preview | null> {
-  const profile = await getProfile(storage.database);
-  let document = await getDocument(storage.database, documentId);
-  if (document?.businessSnapshot.name === '' && profile.name !== '') {
-    // Saving gives a document without a business name the whole current profile.
-    await saveDocument(storage, document);
-    document = await getDocument(storage.database, documentId);
-  }
+  const document = await getDocument(storage.database, documentId);
   if (!document) return null;
 
-  const { paperSize } = profile;
+  const { paperSize } = await getProfile(storage.database);
   const access = await readPremiumAccess(storage);
   const templateId = resolveTemplateId(access, document.templateId);
   const html = buildDocumentHtml({

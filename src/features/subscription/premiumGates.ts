@@ -25,7 +25,7 @@ export function getPremiumAccess(entitlement: Entitlement, currentTime: Date): P
   };
 }
 
-/** Returns the access at this moment. An action that is gated asks this, not a rendered value. */
+/** Reads the stored entitlement. A gated action calls this, since query data can be outdated. */
 export async function readPremiumAccess({
   database,
   clock,

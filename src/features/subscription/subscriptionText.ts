@@ -1,10 +1,15 @@
 import type { PremiumAccess, SubscriptionPlan } from '@/domain/entitlement';
-import { PurchasesUnavailableError } from '@/services/subscriptionService';
+import { PurchasesUnavailableError, type PlanOffer } from '@/services/subscriptionService';
 import { TimeoutError } from '@/services/timeout';
 
 import { FREE_EXPORT_COUNT } from './premiumGates';
 
 export const PLAN_NAMES: Record<SubscriptionPlan, string> = { weekly: 'Weekly', annual: 'Annual' };
+
+export function describeTerms({ plan, formattedPrice, trialDayCount }: PlanOffer): string {
+  const price = `${formattedPrice} a ${plan === 'weekly' ? 'week' : 'year'}`;
+  return trialDayCount > 0 ? `${trialDayCount}-day free trial, then ${price}` : price;
+}
 
 export function describeExportsLeft({ isPremium, freeExportsLeft }: PremiumAccess): string {
   if (isPremium) return 'Unlimited exports';

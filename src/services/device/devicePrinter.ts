@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import { PAPER_DIMENSIONS_IN_POINTS } from '@/domain/paperSize';
+import { createTaskQueue } from '@/storage/taskQueue';
 
 import type { Printer, PrintRequest } from '../printer';
 import { applyTimeout } from '../timeout';
@@ -23,14 +24,9 @@ async function printPdf({ html, paperSize, fileName }: PrintRequest): Promise<st
 
 /** Returns a printer that queues its requests, because concurrent expo-print calls can hang. */
 export function createDevicePrinter(): Printer {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
+  const enqueueTask = createTaskQueue();
   return {
     loadFonts: createPdfFontLoader((uri) => new File(uri).base64()),
-    printToFile: (request) => {
-      const result = queueTail.then(() => printPdf(request));
-      queueTail = Promise.allSettled([result]);
-      return result;
-    },
+    printToFile: (request) => enqueueTask(() => printPdf(request)),
   };
 }

@@ -9,7 +9,7 @@ async function storeText(id, text) {
   await deviceRestorePointStore.storeFile(id, await deviceTemporaryFiles.writeText('backup', text));
 }
 
-beforeEach(() => deviceRestorePointStore.deleteAllExcept(null));
+beforeEach(() => deviceRestorePointStore.deleteAllExcept([]));
 
 it('keeps a stored file when the temporary files are deleted', async () => {
   await storeText('first', 'records');
@@ -24,7 +24,7 @@ it('deletes every file but the kept one', async () => {
   await storeText('first', 'old');
   await storeText('second', 'latest');
 
-  await deviceRestorePointStore.deleteAllExcept('second');
+  await deviceRestorePointStore.deleteAllExcept(['second']);
 
   await expect(deviceRestorePointStore.copyFile('first')).rejects.toThrow();
   await expect(deviceRestorePointStore.copyFile('second')).resolves.toMatchObject({ byteCount: 6 });

@@ -20,11 +20,11 @@ async function copyFile(id: string): Promise<PickedFile> {
   return { uri: copy.uri, name: id, byteCount: copy.size };
 }
 
-async function deleteAllExcept(keptId: string | null): Promise<void> {
+async function deleteAllExcept(keptIds: string[]): Promise<void> {
   const directory = getDirectory();
   if (!directory.exists) return;
   for (const file of directory.list()) {
-    if (file.name !== keptId) file.delete();
+    if (!keptIds.includes(file.name)) file.delete();
   }
 }
 

@@ -177,7 +177,7 @@ CREATE TABLE entitlement (
 ) STRICT;
 CREATE UNIQUE INDEX entitlement_single_row ON entitlement ((0));
 
-CREATE TABLE restore_point (id TEXT PRIMARY KEY, createdAt TEXT NOT NULL) STRICT;
+CREATE TABLE restore_points (id TEXT PRIMARY KEY, createdAt TEXT NOT NULL) STRICT;
 
 -- Empty in the app's database. In a backup file it holds the image files.
 CREATE TABLE backup_images (path TEXT PRIMARY KEY, content BLOB NOT NULL) STRICT;

@@ -16,6 +16,8 @@ const RECORD_TABLES = [
   'payments',
 ];
 
+const RESTORE_POINT_COUNT = 10;
+
 export interface RecordCounts {
   businessName: string;
   invoiceCount: number;
@@ -25,7 +27,7 @@ export interface RecordCounts {
   itemCount: number;
 }
 
-/** The backup of the data that the latest restore replaced. */
+/** The backup of the data that a restore replaced. */
 export interface RestorePoint {
   id: string;
   createdAt: Timestamp;
@@ -52,7 +54,7 @@ export function copyDatabase(executor: SqlExecutor, path: string): Promise<void>
 /** Deletes the rows that belong to one installation. `secure_delete` zeroes their bytes. */
 export function deleteInstallationRows(backup: SqlExecutor): Promise<void> {
   return backup.runScript(
-    'PRAGMA secure_delete = ON; DELETE FROM entitlement; DELETE FROM restore_point',
+    'PRAGMA secure_delete = ON; DELETE FROM entitlement; DELETE FROM restore_points',
   );
 }
 
@@ -78,9 +80,20 @@ export async function getBackupImage(
   return row?.content ?? null;
 }
 
-export async function getRestorePoint(executor: SqlExecutor): Promise<RestorePoint | null> {
-  const [restorePoint] = await executor.getRows<RestorePoint>('SELECT * FROM restore_point');
-  return restorePoint ?? null;
+/** Returns the restore points, the latest first. */
+export function listRestorePoints(executor: SqlExecutor): Promise<RestorePoint[]> {
+  return executor.getRows('SELECT * FROM restore_points ORDER BY rowid DESC');
+}
+
+async function addRestorePoint(
+  transaction: SqlExecutor,
+  restorePoint: RestorePoint,
+): Promise<void> {
+  await insertRows(transaction, 'main.restore_points', [restorePoint]);
+  await transaction.runStatement(
+    `DELETE FROM main.restore_points
+     WHERE rowid <= (SELECT max(rowid) FROM main.restore_points) - ${RESTORE_POINT_COUNT}`,
+  );
 }
 
 async function copyAttachedRecords(transaction: SqlExecutor): Promise<void> {
@@ -114,8 +127,7 @@ export function replaceRecords(
     try {
       await runInTransaction(executor, async (transaction) => {
         await copyAttachedRecords(transaction);
-        await transaction.runStatement('DELETE FROM main.restore_point');
-        await insertRows(transaction, 'main.restore_point', [restorePoint]);
+        await addRestorePoint(transaction, restorePoint);
       });
     } finally {
       // The transaction has decided the outcome, so a failure here must not change the result.

@@ -84,13 +84,14 @@ export async function writeDocument(
 
   const documentId = document.id;
   const documentRow = toDocumentRow({ ...document, clientId }, totals.total, timestamp);
-  const lineRows = document.lines.map((line, position) => ({
-    ...toLineRow(line),
-    documentId,
-    position,
-    id: generateId(),
-    itemId: existingItemIds.has(line.itemId) ? line.itemId : null,
-  }));
+  const lineRows = document.lines.map((line, position) =>
+    toLineRow(line, {
+      documentId,
+      position,
+      id: generateId(),
+      itemId: existingItemIds.has(line.itemId) ? line.itemId : null,
+    }),
+  );
   const taxGroupRows = totals.taxGroups.map((group) => ({ ...group, documentId }));
 
   await upsertRow(transaction, 'documents', documentRow);

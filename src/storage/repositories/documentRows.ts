@@ -35,6 +35,13 @@ export interface LineRow extends Omit<LineItem, 'discount'> {
   discountAmount: MinorUnits | null;
 }
 
+interface LineKeys {
+  id: string;
+  documentId: string;
+  position: number;
+  itemId: string | null;
+}
+
 /** A document with the fields that storage, not the user, decides. */
 export type DocumentRecord = DocumentInput &
   Pick<BillingDocument, 'businessSnapshot' | 'sourceEstimateId'>;
@@ -117,9 +124,19 @@ export function toDocument(row: SelectedDocumentRow, lineRows: LineRow[]): Billi
   };
 }
 
-export function toLineRow({ discount, ...fields }: LineItem): LineRow {
+export function toLineRow(line: LineItem, keys: LineKeys): LineRow & LineKeys {
+  const { discount } = line;
+  // Listing the fields is several times faster than spreading, which matters at 500 lines.
   return {
-    ...fields,
+    id: keys.id,
+    documentId: keys.documentId,
+    position: keys.position,
+    itemId: keys.itemId,
+    description: line.description,
+    quantity: line.quantity,
+    unit: line.unit,
+    unitPrice: line.unitPrice,
+    taxRate: line.taxRate,
     discountRate: discount.type === 'percent' ? discount.rate : null,
     discountAmount: discount.type === 'fixed' ? discount.amount : null,
   };

@@ -7,7 +7,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useStorageQuery } from '@/hooks/useStorageQuery';
 import type { PickedFile } from '@/services/filePicker';
 import { useServices } from '@/services/ServicesContext';
-import { getRestorePoint } from '@/storage/repositories/backupRepository';
+import { listRestorePoints } from '@/storage/repositories/backupRepository';
 
 export function RestoreMenu({
   onFile,
@@ -16,7 +16,7 @@ export function RestoreMenu({
 }): ReactNode {
   const { filePicker, restorePointStore } = useServices();
   const { formatDate } = useFormatters();
-  const { data: restorePoint } = useStorageQuery(['restorePoint'], getRestorePoint);
+  const { data: restorePoints } = useStorageQuery(['restorePoints'], listRestorePoints);
 
   async function pickBackup(): Promise<void> {
     // Mail apps and cloud drives give a .billwren file any MIME type.
@@ -33,14 +33,15 @@ export function RestoreMenu({
           value="You see what it holds first"
           onPress={pickBackup}
         />
-        {restorePoint && (
+        {restorePoints?.map((restorePoint, index) => (
           <MenuRow
             icon="arrow-undo-outline"
-            label="Undo last restore"
+            key={restorePoint.id}
+            label={index === 0 ? 'Undo last restore' : `Undo last ${index + 1} restores`}
             value={`Back to your records of ${formatDate(toCalendarDate(new Date(restorePoint.createdAt)))}`}
             onPress={() => restorePointStore.copyFile(restorePoint.id).then(onFile)}
           />
-        )}
+        ))}
       </MenuCard>
     </Section>
   );

@@ -8,6 +8,7 @@ import { useStores } from '@/stores/StoresProvider';
 
 import { BACKUP_MIME_TYPE, createBackup } from '../createBackup';
 import { useBackupContext } from './useBackupContext';
+import { useCorruptionHandler } from './useCorruptionHandler';
 
 const DELIVERY_QUESTION = {
   title: 'Did you send the backup?',
@@ -22,6 +23,7 @@ export function useBackupExport(): (method: FileExportMethod) => Promise<void> {
   const { fileExporter } = useServices();
   const { preferenceStore } = useStores();
   const { requestConfirmation } = useDialogs();
+  const handleCorruption = useCorruptionHandler();
   const today = useToday();
   const waitForShareSheet = useShareSheetWait();
 
@@ -34,8 +36,9 @@ export function useBackupExport(): (method: FileExportMethod) => Promise<void> {
     showSuccessToast('Backup complete');
   }
 
-  return async (method) => {
-    const uri = await createBackup(context);
-    await waitForShareSheet(deliverBackup(method, uri));
-  };
+  return (method) =>
+    createBackup(context).then(
+      (uri) => waitForShareSheet(deliverBackup(method, uri)),
+      handleCorruption,
+    );
 }

@@ -6,10 +6,12 @@ import { LIMITS } from '@/domain/limits';
 import { useStorageMutation } from '@/hooks/useStorageMutation';
 import type { PickedFile } from '@/services/filePicker';
 import { countRecords, type RecordCounts } from '@/storage/repositories/backupRepository';
+import { useStores } from '@/stores/StoresProvider';
 
 import { inspectBackup, type BackupDefect } from '../inspectBackup';
 import { restoreBackup, type RestoreStep } from '../restoreBackup';
 import { useBackupContext } from './useBackupContext';
+import { useCorruptionHandler } from './useCorruptionHandler';
 
 const DEFECT_MESSAGES: Record<BackupDefect, string> = {
   oversized: `This file is too large. A backup can be at most ${LIMITS.backupByteCount / 1e6} MB.`,
@@ -42,6 +44,8 @@ interface RestoreFlow {
 
 export function useRestoreFlow(): RestoreFlow {
   const context = useBackupContext();
+  const { draftStore } = useStores();
+  const handleCorruption = useCorruptionHandler();
   const { showMessage } = useDialogs();
   const [progressMessage, setProgressMessage] = useState<string | null>(null);
   const [proposal, setProposal] = useState<RestoreProposal | null>(null);
@@ -64,6 +68,8 @@ export function useRestoreFlow(): RestoreFlow {
 
   async function confirmRestore({ uri }: RestoreProposal): Promise<void> {
     await restoreRecords(uri).finally(() => setProgressMessage(null));
+    // A draft belongs to the replaced records, and saving it would overwrite a restored document.
+    draftStore.setState({ drafts: {} });
     setProposal(null);
     showSuccessToast('Records restored');
   }
@@ -72,7 +78,8 @@ export function useRestoreFlow(): RestoreFlow {
     progressMessage,
     proposal,
     proposeRestore,
-    confirmRestore,
+    confirmRestore: (confirmedProposal) =>
+      confirmRestore(confirmedProposal).catch(handleCorruption),
     cancelRestore: () => setProposal(null),
   };
 }

@@ -3,21 +3,19 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { StateMessage } from '@/components/feedback/StateMessage';
-import { useShareSheetWait } from '@/components/feedback/useShareSheetWait';
+import { DISK_FULL_MESSAGE } from '@/components/feedback/useFailureDialog';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { useServices } from '@/services/ServicesContext';
 import { NewerSchemaError } from '@/storage/migrations/migrateDatabase';
 import { isDiskFullError } from '@/storage/storageErrors';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { BACKUP_MIME_TYPE, createBackupFileName } from '../createBackup';
+import { useDataCopy } from '../hooks/useDataCopy';
 
 function describeStartupError(error: unknown): string {
   if (error instanceof NewerSchemaError)
     return 'They were saved by a newer version of Billwren. Update the app to open them.';
-  if (isDiskFullError(error))
-    return 'Your phone is out of storage. Free up some space, then try again.';
+  if (isDiskFullError(error)) return DISK_FULL_MESSAGE;
   return 'Nothing has been deleted. Try again, and save a copy of your data before you reinstall the app.';
 }
 
@@ -28,22 +26,8 @@ export function StartupFailureScreen({
   error: unknown;
   onRetry: () => Promise<unknown>;
 }): ReactNode {
-  const { databaseFiles, fileExporter, clock } = useServices();
   const { colors } = useTheme();
-  const waitForShareSheet = useShareSheetWait();
-
-  async function saveFiles(uris: string[]): Promise<void> {
-    for (const uri of uris) {
-      const outcome = await fileExporter.saveFile({ uri, mimeType: BACKUP_MIME_TYPE });
-      if (outcome === 'cancelled') return;
-    }
-  }
-
-  async function saveDataCopy(): Promise<void> {
-    const uris = await databaseFiles.copyAppDatabase(`Unopened-${createBackupFileName(clock)}`);
-    await waitForShareSheet(saveFiles(uris));
-  }
-
+  const saveDataCopy = useDataCopy();
   return (
     <SafeAreaView
       edges={['top']}

@@ -23,7 +23,7 @@ export type ProfileControl = FormControl<Partial<ProfileFormValues>>;
 interface ProfileFormProps {
   subject: string;
   createSchema: (separator: DecimalSeparator) => ProfileSchema;
-  closesAfterSave?: boolean;
+  afterSave?: () => Promise<unknown>;
   children: (control: ProfileControl) => ReactNode;
 }
 

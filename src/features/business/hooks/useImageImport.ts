@@ -1,4 +1,5 @@
 import { useDialogs } from '@/components/feedback/dialogContext';
+import { DISK_FULL_MESSAGE } from '@/components/feedback/useFailureDialog';
 import type { ImagePath } from '@/domain/imagePath';
 import { LIMITS } from '@/domain/limits';
 import type { PickedFile } from '@/services/filePicker';
@@ -46,7 +47,7 @@ export function useImageImport(): (title: string) => Promise<ImagePath | null> {
     return imageStore.importImage(file.uri).catch(async (error: unknown) => {
       console.error(error);
       const message = isDiskFullError(error)
-        ? 'Your phone is out of storage. Free up some space, then try again.'
+        ? DISK_FULL_MESSAGE
         : 'It couldn’t be read or copied. Try a PNG or JPEG image.';
       await showMessage({ title: 'Couldn’t use this image', message });
       return null;

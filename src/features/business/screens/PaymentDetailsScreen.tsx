@@ -27,8 +27,8 @@ export function PaymentDetailsScreen(): ReactNode {
           <Section title="Payment QR code">
             <Card>
               <AppText variant="small" color="secondaryText">
-                Fill in any of these, and each unpaid invoice gets a code that your client scans to
-                pay.
+                An unpaid invoice can carry a code that your client scans to pay. Which code depends
+                on its currency.
               </AppText>
               <TextField
                 control={control}

@@ -42,7 +42,7 @@ export function ImportReview({ preparedImport }: { preparedImport: PreparedImpor
           <Notice
             tone="warning"
             icon="warning-outline"
-            message={`${formatCount(errorCount, 'row')} will be left out. Problems says why.`}
+            message={`${formatCount(errorCount, 'row')} will be left out. Tap Problems to see why.`}
           />
         )}
       </ListControls>

@@ -24,7 +24,7 @@ interface CsvImport {
   state: ImportState;
   progressMessage: string | null;
   pickFile: () => Promise<void>;
-  readText: (text: string, decimalSeparator?: DecimalSeparator) => Promise<void>;
+  prepareCsvImport: (text: string, decimalSeparator?: DecimalSeparator) => Promise<void>;
   writeImport: (preparedImport: PreparedImport) => Promise<void>;
 }
 
@@ -36,7 +36,10 @@ export function useCsvImport(noun: ImportNoun): CsvImport {
   const [state, setState] = useState<ImportState>({ step: 'choosing' });
   const [progressMessage, setProgressMessage] = useState<string | null>(null);
 
-  async function readText(text: string, decimalSeparator?: DecimalSeparator): Promise<void> {
+  async function prepareCsvImport(
+    text: string,
+    decimalSeparator?: DecimalSeparator,
+  ): Promise<void> {
     const prepareImport = noun === 'client' ? prepareClientImport : prepareItemImport;
     const preparedImport = await prepareImport(storage, text, decimalSeparator);
     const blockingError = preparedImport.errors.find((error) => error.kind !== 'row');
@@ -56,7 +59,7 @@ export function useCsvImport(noun: ImportNoun): CsvImport {
     const result = decodeCsvBytes(await temporaryFiles.readBytes(file.uri));
     if ('error' in result)
       return setState({ step: 'choosing', errorMessage: result.error.message });
-    await readText(result.text);
+    await prepareCsvImport(result.text);
   }
 
   const writeImport = useStorageMutation((_storage, { newRecords, writeRecords }: PreparedImport) =>
@@ -65,5 +68,5 @@ export function useCsvImport(noun: ImportNoun): CsvImport {
     ).finally(() => setProgressMessage(null)),
   );
 
-  return { state, progressMessage, pickFile, readText, writeImport };
+  return { state, progressMessage, pickFile, prepareCsvImport, writeImport };
 }

@@ -1,4 +1,3 @@
-import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { showSuccessToast } from '@/components/feedback/ToastHost';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { formatCount } from '@/domain/countText';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 import { ImportReview } from '../components/ImportReview';
 import { SeparatorQuestion } from '../components/SeparatorQuestion';
@@ -21,13 +21,13 @@ const INSTRUCTIONS: Record<ImportNoun, string> = {
 };
 
 export function CsvImportScreen({ noun }: { noun: ImportNoun }): ReactNode {
-  const navigation = useNavigation();
-  const { state, progressMessage, pickFile, readText, writeImport } = useCsvImport(noun);
+  const closeScreen = useCloseScreen();
+  const { state, progressMessage, pickFile, prepareCsvImport, writeImport } = useCsvImport(noun);
 
   async function importAndClose(preparedImport: PreparedImport): Promise<void> {
     await writeImport(preparedImport);
     showSuccessToast(`${formatCount(preparedImport.newRecords.length, noun)} imported`);
-    if (navigation.isFocused()) router.back();
+    closeScreen();
   }
 
   if (progressMessage) return <LoadingState message={progressMessage} />;
@@ -36,7 +36,7 @@ export function CsvImportScreen({ noun }: { noun: ImportNoun }): ReactNode {
     return (
       <SeparatorQuestion
         sampleText={state.sampleText}
-        onAnswer={(separator) => readText(state.text, separator)}
+        onAnswer={(separator) => prepareCsvImport(state.text, separator)}
       />
     );
   }

@@ -12,11 +12,13 @@ import { deleteDocument } from '@/storage/repositories/documentRepository';
 import { listPayments } from '@/storage/repositories/paymentRepository';
 import { useStores } from '@/stores/StoresProvider';
 
+import type { SaveDraft } from './useDraftSaving';
+
 type DocumentReference = Pick<DocumentSummary, 'id' | 'number'>;
 
 interface DocumentActions {
-  /** Resolves with the copy's id, or with null after opening the Paywall. */
-  requestDuplicate: (document: DocumentReference) => Promise<string | null>;
+  /** Resolves with the copy's id, or with null when the Paywall opens or the draft is invalid. */
+  requestDuplicate: (document: DocumentReference, saveDraft?: SaveDraft) => Promise<string | null>;
   /** Resolves with whether the user confirmed and the document was deleted. */
   requestDeletion: (document: DocumentReference) => Promise<boolean>;
 }
@@ -28,11 +30,15 @@ export function useDocumentActions(): DocumentActions {
   const duplicateRecord = useStorageMutation(duplicateDocument);
   const deleteRecord = useStorageMutation(deleteDocument);
 
-  async function requestDuplicate({ id, number }: DocumentReference): Promise<string | null> {
+  async function requestDuplicate(
+    { id, number }: DocumentReference,
+    saveDraft?: SaveDraft,
+  ): Promise<string | null> {
     if (!canDuplicate(await readPremiumAccess(storage))) {
       router.navigate('/premium');
       return null;
     }
+    if (saveDraft && !(await saveDraft())) return null;
     const copyId = await duplicateRecord(id);
     showSuccessToast(`${number} duplicated`);
     return copyId;

@@ -48,7 +48,7 @@ export function useDocumentForm(unchangedDraft: DocumentDraft): DocumentForm {
     reValidateMode: 'onSubmit',
   });
 
-  // Only while a message shows, each change checks whether it still applies.
+  // A change revalidates only the fields that have an error.
   useEffect(
     () =>
       form.subscribe({

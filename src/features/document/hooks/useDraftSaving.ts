@@ -24,6 +24,7 @@ export function useDraftSaving(
 ): SaveDraft {
   const { draftStore } = useStores();
   const saveRequest = useStorageMutation(saveDocument);
+  const pendingSaveRef = useRef<Promise<boolean> | null>(null);
   const savedJsonRef = useRef(JSON.stringify(unchangedDraft));
 
   useEffect(
@@ -53,15 +54,27 @@ export function useDraftSaving(
     return false;
   }
 
-  return async () => {
+  async function validateAndSave(): Promise<boolean> {
     // A copy, so that text typed while the save runs still counts as unsaved.
     const draft = structuredClone(form.getValues());
-    if (storedDocument && !(draft.id in draftStore.getState().drafts)) return true;
+    const isUnchanged = !(draft.id in draftStore.getState().drafts);
+    // A snapshot without a name takes the current profile at each save, so it is never skipped.
+    if (isUnchanged && storedDocument?.businessSnapshot.name) return true;
 
     let isSaved = false;
     await form.handleSubmit(async (request) => {
       isSaved = await saveValidDraft(draft, request).catch(reportDuplicateNumber);
     })();
     return isSaved;
+  }
+
+  // Buttons that are tapped together share one save.
+  return () => {
+    if (!pendingSaveRef.current) {
+      pendingSaveRef.current = validateAndSave().finally(() => {
+        pendingSaveRef.current = null;
+      });
+    }
+    return pendingSaveRef.current;
   };
 }

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -16,6 +17,7 @@ import { useToday } from '@/hooks/TodayProvider';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStorage } from '@/services/ServicesContext';
 import { requireDocument } from '@/storage/repositories/documentRepository';
+import { getRequestedDeposit } from '@/storage/repositories/paymentRepository';
 
 import { PaymentRow } from './PaymentRow';
 import { RecordPaymentSheet, type PaymentEdit } from './RecordPaymentSheet';
@@ -31,25 +33,30 @@ interface PaymentsSectionProps {
 export function PaymentsSection({ invoiceId, saveInvoice }: PaymentsSectionProps): ReactNode {
   const { database, generateId } = useStorage();
   const { formatAmount } = useFormatters();
+  const queryClient = useQueryClient();
   const today = useToday();
   const paymentsQuery = useInvoicePayments(invoiceId);
   const [paymentEdit, setPaymentEdit] = useState<PaymentEdit | null>(null);
 
-  /** Opens a stored payment, or a new one for the balance with `values` applied. */
-  async function openSheet(values: Partial<Payment>): Promise<void> {
+  async function openSheet(subject: Payment | 'balance' | 'deposit'): Promise<void> {
     Keyboard.dismiss();
     if (!(await saveInvoice())) return;
+    // On Android, a sheet that opens while the save's refetches are rendering can stay invisible.
+    await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
+
     const invoice = await requireDocument(database, invoiceId);
+    if (typeof subject === 'object')
+      return setPaymentEdit({ invoice, payment: subject, isStored: true });
+    const isDeposit = subject === 'deposit';
     const payment: Payment = {
       id: generateId(),
       invoiceId,
       date: today,
-      amount: invoice.balance,
+      amount: isDeposit ? await getRequestedDeposit(database, invoiceId) : invoice.balance,
       method: 'bankTransfer',
-      note: null,
-      ...values,
+      note: isDeposit ? 'Deposit' : null,
     };
-    setPaymentEdit({ invoice, payment, isStored: values.id !== undefined });
+    setPaymentEdit({ invoice, payment, isStored: false });
   }
 
   return (
@@ -80,7 +87,7 @@ export function PaymentsSection({ invoiceId, saveInvoice }: PaymentsSectionProps
                 actions={[
                   {
                     label: 'Record deposit',
-                    onPress: () => openSheet({ amount: requestedDeposit, note: 'Deposit' }),
+                    onPress: () => openSheet('deposit'),
                   },
                 ]}
               />
@@ -90,7 +97,7 @@ export function PaymentsSection({ invoiceId, saveInvoice }: PaymentsSectionProps
               icon="add"
               variant="tinted"
               failureTitle="Couldn’t save"
-              onPress={() => openSheet({})}
+              onPress={() => openSheet('balance')}
             />
             {invoice && invoice.balance > 0 && (
               <ReminderButton invoiceId={invoiceId} saveInvoice={saveInvoice} />

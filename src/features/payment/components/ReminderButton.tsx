@@ -5,6 +5,7 @@ import { useShareSheetWait } from '@/components/feedback/useShareSheetWait';
 import { useToday } from '@/hooks/TodayProvider';
 import { useServices, useStorage } from '@/services/ServicesContext';
 import { requireDocument } from '@/storage/repositories/documentRepository';
+import { getProfile } from '@/storage/repositories/profileRepository';
 
 import { createReminderMessage } from '../reminderMessage';
 
@@ -25,7 +26,8 @@ export function ReminderButton({ invoiceId, saveInvoice }: ReminderButtonProps):
     const invoice = await requireDocument(database, invoiceId);
     // The save may have lowered the total to what is already paid.
     if (invoice.balance <= 0) return;
-    await waitForShareSheet(fileExporter.shareText(createReminderMessage(invoice, today)));
+    const reminder = createReminderMessage(invoice, await getProfile(database), today);
+    await waitForShareSheet(fileExporter.shareText(reminder));
   }
 
   return (

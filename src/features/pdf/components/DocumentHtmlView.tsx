@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
@@ -12,13 +12,19 @@ interface DocumentHtmlViewProps {
 /** Shows the same HTML that prints, with JavaScript and navigation off. */
 export function DocumentHtmlView({ html, label, isInteractive }: DocumentHtmlViewProps): ReactNode {
   const { WebView } = useServices().views;
+  // The system can kill a web view's process to free memory, which leaves the view blank.
+  const [mountCount, setMountCount] = useState(0);
+  const remountView = (): void => setMountCount(mountCount + 1);
   return (
     <WebView
+      key={mountCount}
       aria-label={label}
       source={{ html }}
       javaScriptEnabled={false}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+      onContentProcessDidTerminate={remountView}
+      onRenderProcessGone={remountView}
       allowsLinkPreview={false}
       textZoom={100}
       scrollEnabled={isInteractive}

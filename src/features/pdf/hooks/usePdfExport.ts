@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useRef } from 'react';
 
 import { showSuccessToast } from '@/components/feedback/ToastHost';
@@ -17,6 +17,7 @@ import { loadPreview } from '../loadPreview';
 export function usePdfExport(documentId: string): (method: FileExportMethod) => Promise<void> {
   const services = useServices();
   const storage = useStorage();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const waitForShareSheet = useShareSheetWait();
   // Each button ignores a second tap on itself. This also covers one tap on each of the two.
@@ -40,7 +41,8 @@ export function usePdfExport(documentId: string): (method: FileExportMethod) => 
     const { html, paperSize, document } = preview;
     const fileName = createPdfFileName(document.number);
     const uri = await services.printer.printToFile({ html, paperSize, fileName });
-    await waitForShareSheet(deliverPdf(method, uri));
+    // The user may have left during a long print, and be looking at another client's document.
+    if (navigation.isFocused()) await waitForShareSheet(deliverPdf(method, uri));
   }
 
   return async (method) => {

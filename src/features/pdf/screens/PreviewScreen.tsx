@@ -7,6 +7,8 @@ import { layoutStyles } from '@/components/layout/layoutStyles';
 import { BusinessDetailsFields } from '@/features/business/components/BusinessDetailsFields';
 import { ProfileForm } from '@/features/business/components/ProfileForm';
 import { createBusinessDetailsSchema } from '@/features/business/validation/profileSchemas';
+import { useStorageMutation } from '@/hooks/useStorageMutation';
+import { saveDocument } from '@/storage/repositories/documentRepository';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { DocumentHtmlView } from '../components/DocumentHtmlView';
@@ -20,7 +22,7 @@ export function PreviewScreen({ documentId }: { documentId: string }): ReactNode
     <QueryContent query={previewQuery} subject="Document">
       {(preview) =>
         preview.document.businessSnapshot.name === '' ? (
-          <BusinessSetup />
+          <BusinessSetup preview={preview} />
         ) : (
           <Pages preview={preview} />
         )
@@ -29,12 +31,14 @@ export function PreviewScreen({ documentId }: { documentId: string }): ReactNode
   );
 }
 
-function BusinessSetup(): ReactNode {
+/** Saving the document again gives its nameless business snapshot the new profile. */
+function BusinessSetup({ preview }: { preview: Preview }): ReactNode {
+  const saveRecord = useStorageMutation(saveDocument);
   return (
     <ProfileForm
       subject="Business profile"
       createSchema={createBusinessDetailsSchema}
-      closesAfterSave={false}
+      afterSave={() => saveRecord(preview.document)}
     >
       {(control) => (
         <>

@@ -10,6 +10,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TEMPLATE_IDS, type TemplateId } from '@/domain/document';
 import { usePremiumAccess } from '@/features/subscription/hooks/usePremiumAccess';
 import { canUseTemplate } from '@/features/subscription/premiumGates';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useStores } from '@/stores/StoresProvider';
 
 import { TemplateOption } from '../components/TemplateOption';
@@ -19,6 +20,7 @@ export function TemplatePickerScreen(): ReactNode {
   const { draftTemplateStore, preferenceStore } = useStores();
   const { templateId: selectedId } = useStore(draftTemplateStore);
   const { data: access } = usePremiumAccess();
+  const closeScreen = useCloseScreen();
   const sampleQuery = useTemplateSample();
   /** The locked template that opened the Paywall. */
   const requestedIdRef = useRef<TemplateId | null>(null);
@@ -63,7 +65,7 @@ export function TemplatePickerScreen(): ReactNode {
             </Row>
           </ScrollContent>
           <BottomBar>
-            <Button label="Done" onPress={() => router.back()} />
+            <Button label="Done" onPress={closeScreen} />
           </BottomBar>
         </>
       )}

@@ -68,7 +68,7 @@ export function PeriodControls({ period, onChange }: PeriodControlsProps): React
           />
           <AppText
             role="heading"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="title"
             style={[layoutStyles.fill, layoutStyles.centerText]}
           >

@@ -9,12 +9,7 @@ import { Row } from '@/components/layout/Row';
 import type { PlanOffer } from '@/services/subscriptionService';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { PLAN_NAMES } from '../subscriptionText';
-
-function describeTerms({ plan, formattedPrice, trialDayCount }: PlanOffer): string {
-  const price = `${formattedPrice} a ${plan === 'weekly' ? 'week' : 'year'}`;
-  return trialDayCount > 0 ? `${trialDayCount}-day free trial, then ${price}` : price;
-}
+import { describeTerms, PLAN_NAMES } from '../subscriptionText';
 
 interface PlanCardProps {
   offer: PlanOffer;

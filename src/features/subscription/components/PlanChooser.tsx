@@ -5,10 +5,12 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { BottomBar } from '@/components/layout/BottomBar';
+import { layoutStyles } from '@/components/layout/layoutStyles';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
 import type { SubscriptionPlan } from '@/domain/entitlement';
 
+import { describeTerms } from '../subscriptionText';
 import { PlanCard } from './PlanCard';
 import { PremiumBenefits } from './PremiumBenefits';
 import { StoreErrorNotice } from './StoreErrorNotice';
@@ -48,11 +50,16 @@ export function PlanChooser({ plan, onPlanChange, onContinue }: PlanChooserProps
       </ScrollContent>
       <BottomBar>
         {selectedOffer && (
-          <Button
-            label={selectedOffer.trialDayCount > 0 ? 'Start free trial' : 'Subscribe'}
-            tone="premium"
-            onPress={onContinue}
-          />
+          <>
+            <AppText variant="small" color="secondaryText" style={layoutStyles.centerText}>
+              {describeTerms(selectedOffer)}
+            </AppText>
+            <Button
+              label={selectedOffer.trialDayCount > 0 ? 'Start free trial' : 'Subscribe'}
+              tone="premium"
+              onPress={onContinue}
+            />
+          </>
         )}
         <Button
           label="Restore Purchases"

@@ -1,4 +1,4 @@
-import { router, useIsFocused, useNavigation } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -8,6 +8,7 @@ import { StateMessage } from '@/components/feedback/StateMessage';
 import { showSuccessToast } from '@/components/feedback/ToastHost';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import type { SubscriptionPlan } from '@/domain/entitlement';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 import { CheckoutView } from '../components/CheckoutView';
 import { PlanChooser } from '../components/PlanChooser';
@@ -24,14 +25,14 @@ const DECLINE_MESSAGES = {
 };
 
 export function PaywallScreen(): ReactNode {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isFocused = useIsFocused();
   const { showMessage } = useDialogs();
   const accessQuery = usePremiumAccess();
   const [plan, setPlan] = useState<SubscriptionPlan>('weekly');
 
   function handleDecline(status: keyof typeof DECLINE_MESSAGES): void {
-    if (navigation.isFocused()) router.back();
+    closeScreen();
     void showMessage(DECLINE_MESSAGES[status]);
   }
 

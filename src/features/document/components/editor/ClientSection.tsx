@@ -43,6 +43,8 @@ function setClient({ form, data: { profile } }: ClientFieldsProps, client: Clien
     createsClient: false,
     language: client?.language ?? profile.defaultLanguage,
   });
+  // The reference is the previous client's, and it is out of sight under "More options".
+  if (client === null) form.setValue('clientReference', '');
   updateDefaultDeadline(form, profile);
 }
 

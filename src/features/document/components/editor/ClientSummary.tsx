@@ -18,7 +18,7 @@ interface ClientSummaryProps {
   currentClient: Client | null;
 }
 
-/** The client as the document prints them, with an offer to update details that have changed. */
+/** Shows the draft's client fields, and offers to update them when `currentClient` differs. */
 export function ClientSummary({ form, currentClient }: ClientSummaryProps): ReactNode {
   const [clientId, clientName, clientEmail, clientAddress, clientTaxId] = useWatch({
     control: form.control,

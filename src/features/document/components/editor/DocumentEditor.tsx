@@ -18,6 +18,7 @@ import { DraftTotalsProvider } from './DraftTotalsProvider';
 import { EditorBottomBar } from './EditorBottomBar';
 import { LinesSection } from './LinesSection';
 import { OutdatedBusinessNotice } from './OutdatedBusinessNotice';
+import { RecoveredChangesNotice } from './RecoveredChangesNotice';
 import { StoredDocumentActions } from './StoredDocumentActions';
 import { TotalsCard } from './TotalsCard';
 import { useDocumentForm } from '../../hooks/useDocumentForm';
@@ -40,6 +41,7 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
     <DraftTotalsProvider form={form}>
       <Stack.Screen options={{ title: storedDocument?.number ?? `New ${kind}` }} />
       <FormScrollView control={form.control}>
+        <RecoveredChangesNotice hasUnsavedChanges={hasUnsavedChanges} />
         <ConversionControls data={data} saveDraft={saveDraft} leaveScreen={leaveScreen} />
         {storedDocument && (
           <OutdatedBusinessNotice form={form} document={storedDocument} profile={profile} />

@@ -8,7 +8,7 @@ import type { DocumentForm } from '../../hooks/useDocumentForm';
 
 const DraftTotalsContext = createContext<DraftTotals | null>(null);
 
-/** Calculates the live totals once a change, and re-renders only the components that show them. */
+/** Recalculates the totals on each form change, and re-renders only the context's consumers. */
 export function DraftTotalsProvider({
   form,
   children,

@@ -59,20 +59,14 @@ export function EditorBottomBar({
     <BottomBar>
       <Row wraps gap="sm">
         <LiveTotal kind={kind} />
-        <Row gap="sm" style={layoutStyles.grow}>
+        <Row gap="sm" style={layoutStyles.alignEnd}>
           <Button
             label="Preview"
             variant="tinted"
             failureTitle="Couldn’t save"
             onPress={saveAndPreview}
-            style={layoutStyles.grow}
           />
-          <Button
-            label="Save"
-            failureTitle="Couldn’t save"
-            onPress={saveAndClose}
-            style={layoutStyles.grow}
-          />
+          <Button label="Save" failureTitle="Couldn’t save" onPress={saveAndClose} />
         </Row>
       </Row>
     </BottomBar>

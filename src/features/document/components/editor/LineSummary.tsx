@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { TouchableCard } from '@/components/layout/Card';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { Row } from '@/components/layout/Row';
+import { splitLineDescription } from '@/domain/item';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
 
@@ -24,8 +25,8 @@ export function LineSummary({ form, index, onExpand }: LineSummaryProps): ReactN
 
   const { line, numbers, pricing } = draftLine;
   const { currency } = pricing;
-  const description = line.description.trim();
-  const title = description || 'No description';
+  const { name, description } = splitLineDescription(line.description);
+  const title = name || 'No description';
   const amount = numbers ? formatAmount(numbers.totals.amount, currency) : '';
 
   function describeNumbers(): string {
@@ -45,9 +46,14 @@ export function LineSummary({ form, index, onExpand }: LineSummaryProps): ReactN
       onPress={() => onExpand(index)}
       style={styles.card}
     >
-      <AppText variant="bodyStrong" color={description ? 'text' : 'danger'} numberOfLines={2}>
+      <AppText variant="bodyStrong" color={name ? 'text' : 'danger'} numberOfLines={2}>
         {title}
       </AppText>
+      {description ? (
+        <AppText variant="small" numberOfLines={1}>
+          {description}
+        </AppText>
+      ) : null}
       <Row wraps>
         <AppText
           variant="small"
@@ -66,5 +72,5 @@ export function LineSummary({ form, index, onExpand }: LineSummaryProps): ReactN
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  details: { flexGrow: 1, flexBasis: 140 },
 });

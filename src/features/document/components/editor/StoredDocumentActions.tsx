@@ -17,8 +17,7 @@ export function StoredDocumentActions({
   const { requestDuplicate, requestDeletion } = useDocumentActions();
 
   async function openDuplicate(): Promise<void> {
-    if (!(await saveDraft())) return;
-    const copyId = await requestDuplicate(document);
+    const copyId = await requestDuplicate(document, saveDraft);
     if (copyId) leaveScreen(() => router.replace(`/documents/${copyId}`));
   }
 
