@@ -77,15 +77,21 @@ export async function longPressButton(name: RegExp): Promise<void> {
   await advanceTime();
 }
 
-/** Presses a tab (a button on iOS), a radio button or a switch. */
-export async function selectOption(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole(/^(tab|button|radio|switch)$/, { name }));
+/** Presses a tab, a radio button or a switch. */
+export async function selectOption(label: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByLabelText(label));
   await advanceTime();
 }
 
 export async function focusField(label: string): Promise<void> {
   fireEvent(screen.getByLabelText(label), 'focus', { nativeEvent: {} });
   await advanceTime();
+}
+
+/** Also waits for a type-ahead's suggestions to close. */
+export async function blurField(label: string): Promise<void> {
+  fireEvent(screen.getByLabelText(label), 'blur', { nativeEvent: {} });
+  await advanceTime(500);
 }
 
 /** Replaces the text of each field, keyed by its label. */

@@ -124,3 +124,8 @@ export function hasSameBusinessDetails(first: BusinessSnapshot, second: Business
     JSON.stringify(createBusinessSnapshot(first)) === JSON.stringify(createBusinessSnapshot(second))
   );
 }
+
+/** Returns `iban` in groups of four characters. */
+export function formatIban(iban: string): string {
+  return iban.replace(/.{4}(?=.)/g, '$& ');
+}

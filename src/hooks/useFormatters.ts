@@ -1,4 +1,5 @@
-import { formatCalendarDate, type CalendarDate } from '@/domain/calendarDate';
+import { formatCalendarDate, toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
+import type { Timestamp } from '@/domain/clock';
 import type { CurrencyCode } from '@/domain/currency';
 import type { DecimalString } from '@/domain/decimal';
 import {
@@ -15,6 +16,8 @@ interface Formatters {
   formatQuantity: (quantity: DecimalString) => string;
   formatRate: (rate: DecimalString) => string;
   formatDate: (date: CalendarDate) => string;
+  /** Formats the local date of `timestamp`. */
+  formatTimestamp: (timestamp: Timestamp) => string;
 }
 
 /** Returns formatters for the phone's locale. PDFs use the document's locale instead. */
@@ -26,5 +29,7 @@ export function useFormatters(): Formatters {
     formatQuantity: (quantity) => formatDecimal(quantity, languageTag),
     formatRate: (rate) => `${formatDecimal(rate, languageTag)}%`,
     formatDate: (date) => formatCalendarDate(date, languageTag),
+    formatTimestamp: (timestamp) =>
+      formatCalendarDate(toCalendarDate(new Date(timestamp)), languageTag),
   };
 }

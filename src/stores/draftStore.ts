@@ -24,6 +24,8 @@ type TypedField =
 
 /** A document as typed: the values of the editor's form. */
 export interface DocumentDraft extends Omit<DocumentInput, TypedField> {
+  /** The next number of the sequence when a new draft started. Null for a stored document. */
+  offeredNumber: string | null;
   clientName: string;
   clientEmail: string;
   clientAddress: string;

@@ -104,7 +104,7 @@ describe('Part-paid invoice', () => {
     await fillFields({ Amount: '70.00' });
     await submitPaymentSheet();
 
-    expect(screen.getByText('Part-paid')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Status Part-paid')).toBeOnTheScreen();
     await pressButton('Preview');
     expect(getPreviewText()).toContain('Amount paid $70.00');
     expect(getPreviewText()).toContain('Balance due $100.00');

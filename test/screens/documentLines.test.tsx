@@ -4,8 +4,10 @@ import { getDocument } from '@/storage/repositories/documentRepository';
 import { listAllItems } from '@/storage/repositories/itemRepository';
 import { updateProfile } from '@/storage/repositories/profileRepository';
 import {
+  blurField,
   fillFields,
   getButton,
+  goBack,
   listButtonLabels,
   pressButton,
   queryButton,
@@ -44,6 +46,30 @@ it('reads decimal commas on a German phone', async () => {
   await fillFields({ Quantity: '1,5', 'Unit price': '12,50' });
 
   expect(screen.getByLabelText('Total 18,75 €')).toBeOnTheScreen();
+});
+
+it('shows the error of an invalid number when its field is left', async () => {
+  await renderApp(services, '/documents/new');
+  await fillFields({ 'Unit price': '1,250' });
+
+  await blurField('Unit price');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/read two ways/);
+});
+
+it('drops a line that was added and left empty', async () => {
+  await openInvoiceWithLines(1);
+  await pressButton('Add line');
+  await pressButton('Add line');
+  await fillFields({ Description: 'Extra', 'Unit price': '5' });
+
+  await pressButton('Preview');
+  await goBack();
+
+  expect(listButtonLabels(/^Line \d/)).toEqual([
+    'Line 1, Task 1, 1 × $1.00, $1.00',
+    'Line 2, Extra, 1 × $5.00, $5.00',
+  ]);
 });
 
 it('applies a percent discount', async () => {

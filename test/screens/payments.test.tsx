@@ -57,7 +57,7 @@ describe('Record Payment', () => {
     await submitPaymentSheet();
 
     expect(await listStoredPayments()).toMatchObject([{ amount: 3500 }]);
-    expect(screen.getByText('Paid')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Status Paid')).toBeOnTheScreen();
   });
 
   it('pays once after a double tap', async () => {
@@ -97,6 +97,15 @@ describe('Record Payment', () => {
       screen.getByText('This takes the payments $30.00 above the invoice total.'),
     ).toBeOnTheScreen();
     expect(await listStoredPayments()).toEqual([]);
+  });
+
+  it('asks before it stores a payment with a future date', async () => {
+    await openInvoiceSheet();
+    await pickDate('Date', '2027-03-02');
+
+    await submitPaymentSheet();
+
+    expect(screen.getByText('This date is in the future')).toBeOnTheScreen();
   });
 
   it('stores a confirmed overpayment', async () => {

@@ -50,6 +50,16 @@ describe('after the app is killed', () => {
     expect(queryButton('Continue')).toBeNull();
   });
 
+  it('says so when a stored invoice opens with recovered changes', async () => {
+    const invoice = await insertInvoice(services);
+    await renderApp(services, `/documents/${invoice.id}`);
+    await fillFields({ Notes: 'Gate code 4411' });
+
+    await restartApp(services, `/documents/${invoice.id}`);
+
+    expect(screen.getByText(/^These are the unsaved changes/)).toBeOnTheScreen();
+  });
+
   it('discards the draft after a confirmation', async () => {
     await renderApp(services, '/documents/new');
     await fillSimpleDocument();
@@ -62,7 +72,7 @@ describe('after the app is killed', () => {
     expect(queryButton('Continue')).toBeNull();
   });
 
-  it('keeps the draft while another invoice takes its number', async () => {
+  it('gives the draft the next number when another invoice has taken its own', async () => {
     await renderApp(services, '/documents/new');
     await fillSimpleDocument();
     await restartApp(services, '/documents/new');
@@ -72,7 +82,7 @@ describe('after the app is killed', () => {
     await pressButton('Continue');
     await pressButton('Save');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/The next free one is INV-0002/);
+    expect(getButton(/Harbor Café, INV-0002/)).toBeOnTheScreen();
   });
 });
 

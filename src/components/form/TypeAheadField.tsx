@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
+import { useAsyncAction, type Action } from '../feedback/useAsyncAction';
 import { Icon, type IconName } from '../Icon';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Touchable } from '../Touchable';
@@ -21,10 +22,13 @@ const CloseSuggestionsContext = createContext<(() => void) | null>(null);
 interface TypeAheadFieldProps<Values extends FieldValues> extends TextFieldProps<Values> {
   /** Renders `Suggestion` rows for `text`, while the field has focus. */
   renderSuggestions: (text: string) => ReactNode;
+  /** Runs when focus leaves the field without a suggestion being pressed. */
+  onLeave?: Action;
 }
 
 export function TypeAheadField<Values extends FieldValues>({
   renderSuggestions,
+  onLeave,
   ...textFieldProps
 }: TypeAheadFieldProps<Values>): ReactNode {
   const formScroll = use(FormScrollContext);
@@ -36,9 +40,14 @@ export function TypeAheadField<Values extends FieldValues>({
   });
   const isVisible = listState !== 'closed';
 
+  const { runAction: runLeaveAction } = useAsyncAction(() => onLeave?.());
+  const finishClosing = useEffectEvent(() => {
+    setListState('closed');
+    runLeaveAction();
+  });
   useEffect(() => {
     if (listState !== 'closing') return;
-    const timer = setTimeout(() => setListState('closed'), CLOSE_DELAY_MS);
+    const timer = setTimeout(() => finishClosing(), CLOSE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [listState]);
 

@@ -5,7 +5,7 @@ export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
   /** Starts at its content's size. With `flexShrink`, Yoga would squeeze it instead of wrapping. */
   grow: { flexGrow: 1, maxWidth: '100%' },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
   alignEnd: { marginLeft: 'auto' },
   centerText: { textAlign: 'center' },
 });

@@ -64,6 +64,11 @@ export function createEmptyLine(profile: BusinessProfile, separator: DecimalSepa
   };
 }
 
+export function isBlankLine(line: LineDraft): boolean {
+  const typedText = line.description + line.unit + line.unitPrice + line.discountValue;
+  return typedText.trim() === '' && line.quantity === '1';
+}
+
 /** Returns the fields that picking `item` fills. An item in another currency gives no price. */
 export function toItemFields(
   item: Item,
@@ -89,11 +94,12 @@ export function createNewDraft(
 ): DocumentDraft {
   return {
     ...identity,
+    offeredNumber: identity.number,
     ...toClientFields(null),
     clientId: null,
     clientTermsDays: null,
     clientReference: '',
-    createsClient: false,
+    createsClient: true,
     refreshesBusiness: false,
     deadline: calculateDeadline({ ...identity, clientTermsDays: null }, profile),
     isDeadlineCustom: false,
@@ -122,6 +128,7 @@ export function toDocumentDraft(
     id: document.id,
     kind,
     number: document.number,
+    offeredNumber: null,
     issueDate,
     templateId: document.templateId,
     ...toClientFields(document.clientSnapshot),

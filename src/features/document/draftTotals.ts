@@ -15,6 +15,7 @@ import { getLineNumberSchema } from './validation/lineSchema';
 
 export interface DraftTotals extends Pick<DocumentTotals, 'subtotal' | 'taxGroups' | 'total'> {
   currency: CurrencyCode;
+  pricesIncludeTax: boolean;
   deposit: MinorUnits;
 }
 
@@ -42,6 +43,7 @@ export function createDraftTotalsCalculator(
     const deposit = createDepositSchema(separator, draft).safeParse(draft.depositValue).data;
     return {
       currency,
+      pricesIncludeTax,
       subtotal,
       taxGroups,
       total,

@@ -1,4 +1,4 @@
-import type { BusinessSnapshot } from '@/domain/business';
+import { formatIban, type BusinessSnapshot } from '@/domain/business';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { getDocumentLocale, type BillingDocument } from '@/domain/document';
 import { createDocumentFormatter } from '@/domain/documentFormatter';
@@ -23,7 +23,7 @@ export function createReminderMessage(
 
   const paymentLines = [business.paymentInstructions, business.paymentLink];
   if (business.iban && !business.paymentInstructions.replace(/\s/g, '').includes(business.iban)) {
-    paymentLines.push(`IBAN ${business.iban}`);
+    paymentLines.push(`IBAN ${formatIban(business.iban)}`);
   }
   if (business.upiId && invoice.currency === 'INR') paymentLines.push(`UPI ${business.upiId}`);
 

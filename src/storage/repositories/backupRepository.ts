@@ -20,6 +20,8 @@ const RESTORE_POINT_COUNT = 10;
 
 export interface RecordCounts {
   businessName: string;
+  /** When a document was last saved or a payment last added. */
+  lastChangedAt: Timestamp | null;
   invoiceCount: number;
   estimateCount: number;
   paymentCount: number;
@@ -37,6 +39,9 @@ export function countRecords(executor: SqlExecutor): Promise<RecordCounts> {
   return getSingleRow(
     executor,
     `SELECT name AS businessName,
+       (SELECT max(time) FROM (
+         SELECT updatedAt AS time FROM documents UNION ALL SELECT createdAt FROM payments
+       )) AS lastChangedAt,
        (SELECT count(*) FROM documents WHERE kind = 'invoice') AS invoiceCount,
        (SELECT count(*) FROM documents WHERE kind = 'estimate') AS estimateCount,
        (SELECT count(*) FROM payments) AS paymentCount,

@@ -1,6 +1,6 @@
 import type { Client, ClientInput } from '@/domain/client';
 import { getTimestamp, type Timestamp } from '@/domain/clock';
-import { createSearchText } from '@/domain/searchText';
+import { createSearchText, normalizeSearchText } from '@/domain/searchText';
 
 import type { SqlExecutor } from '../database';
 import { insertRows, upsertRow, type Page } from '../rows';
@@ -23,6 +23,18 @@ export async function getClient(executor: SqlExecutor, id: string | null): Promi
     { id },
   );
   return client ?? null;
+}
+
+/** Returns the client with `name`, ignoring case and accents, when there is exactly one. */
+export async function findClientByName(
+  executor: SqlExecutor,
+  name: string,
+): Promise<Client | null> {
+  const suggestions = await suggestClients(executor, name);
+  const [client = null, secondMatch] = suggestions.filter(
+    (suggestion) => normalizeSearchText(suggestion.name) === normalizeSearchText(name),
+  );
+  return secondMatch ? null : client;
 }
 
 export function listAllClients(executor: SqlExecutor): Promise<Client[]> {

@@ -7,7 +7,7 @@ import type { SqlExecutor } from '../database';
 import { insertRows, RecordNotFoundError, upsertRow } from '../rows';
 import type { StorageContext } from '../storageContext';
 import { markAsUsed } from './catalogQueries';
-import { insertClients } from './clientRepository';
+import { findClientByName, insertClients } from './clientRepository';
 import {
   toDocument,
   toDocumentRow,
@@ -105,6 +105,24 @@ export async function writeDocument(
   await insertRows(transaction, 'tax_groups', taxGroupRows);
 }
 
+/** Adds the document's client and returns its id. A saved client's name alone adds no second one. */
+async function saveInlineClient(
+  transaction: SqlExecutor,
+  { clock, generateId }: StorageContext,
+  profile: BusinessProfile,
+  document: DocumentInput,
+): Promise<string> {
+  const { name, ...details } = document.clientSnapshot;
+  const savedClient = await findClientByName(transaction, name);
+  if (savedClient && Object.values(details).every((detail) => detail === null))
+    return savedClient.id;
+
+  const language = document.language === profile.defaultLanguage ? null : document.language;
+  const client = { id: generateId(), name, ...details, defaultTermsDays: null, language };
+  await insertClients(transaction, [client], getTimestamp(clock));
+  return client.id;
+}
+
 /** Creates or updates the document with `request.id`, and resolves with its client's id. */
 export function saveDocument(
   context: StorageContext,
@@ -119,14 +137,9 @@ export function saveDocument(
       );
     }
 
-    let { clientId } = request;
-    if (request.createsClient) {
-      clientId = context.generateId();
-      const language = request.language === profile.defaultLanguage ? null : request.language;
-      const client = { ...request.clientSnapshot, id: clientId, defaultTermsDays: null, language };
-      await insertClients(transaction, [client], getTimestamp(context.clock));
-    }
-
+    const clientId = request.createsClient
+      ? await saveInlineClient(transaction, context, profile, request)
+      : request.clientId;
     const storedSnapshot = storedDocument?.businessSnapshot;
     const keepsSnapshot = storedSnapshot?.name && !request.refreshesBusiness;
     await writeDocument(transaction, context, profile, {

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { MenuCard, MenuRow } from '@/components/layout/MenuCard';
 import { Section } from '@/components/layout/Section';
-import { toCalendarDate } from '@/domain/calendarDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStorageQuery } from '@/hooks/useStorageQuery';
 import type { PickedFile } from '@/services/filePicker';
@@ -15,7 +14,7 @@ export function RestoreMenu({
   onFile: (file: PickedFile) => Promise<void>;
 }): ReactNode {
   const { filePicker, restorePointStore } = useServices();
-  const { formatDate } = useFormatters();
+  const { formatTimestamp } = useFormatters();
   const { data: restorePoints } = useStorageQuery(['restorePoints'], listRestorePoints);
 
   async function pickBackup(): Promise<void> {
@@ -38,7 +37,7 @@ export function RestoreMenu({
             icon="arrow-undo-outline"
             key={restorePoint.id}
             label={index === 0 ? 'Undo last restore' : `Undo last ${index + 1} restores`}
-            value={`Back to your records of ${formatDate(toCalendarDate(new Date(restorePoint.createdAt)))}`}
+            value={`Back to your records of ${formatTimestamp(restorePoint.createdAt)}`}
             onPress={() => restorePointStore.copyFile(restorePoint.id).then(onFile)}
           />
         ))}

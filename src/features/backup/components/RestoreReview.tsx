@@ -10,17 +10,22 @@ import { Card } from '@/components/layout/Card';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
 import { ValueRow } from '@/components/layout/ValueRow';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { RecordCounts } from '@/storage/repositories/backupRepository';
 import { useStores } from '@/stores/StoresProvider';
 
 import type { RestoreProposal } from '../hooks/useRestoreFlow';
 
 function RecordSummary({ title, counts }: { title: string; counts: RecordCounts }): ReactNode {
+  const { formatTimestamp } = useFormatters();
   return (
     <Section title={title}>
       <Card>
         <AppText variant="bodyStrong">{counts.businessName || 'No business name'}</AppText>
         <View>
+          {counts.lastChangedAt ? (
+            <ValueRow label="Last change" value={formatTimestamp(counts.lastChangedAt)} />
+          ) : null}
           <ValueRow label="Invoices" value={String(counts.invoiceCount)} />
           <ValueRow label="Estimates" value={String(counts.estimateCount)} />
           <ValueRow label="Payments" value={String(counts.paymentCount)} />

@@ -6,6 +6,7 @@ import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { LIMITS } from '@/domain/limits';
 
+import { PaymentInstructionsCard } from '../components/PaymentInstructionsCard';
 import { ProfileForm } from '../components/ProfileForm';
 import { createPaymentDetailsSchema } from '../validation/paymentDetailsSchema';
 
@@ -14,16 +15,7 @@ export function PaymentDetailsScreen(): ReactNode {
     <ProfileForm subject="Payment details" createSchema={createPaymentDetailsSchema}>
       {(control) => (
         <>
-          <Card>
-            <TextField
-              control={control}
-              name="paymentInstructions"
-              label="Payment instructions"
-              content="paragraph"
-              lengthLimit={LIMITS.instructionsLength}
-              hint="Your bank details, or how else to pay you. They print on your invoices and go into reminders."
-            />
-          </Card>
+          <PaymentInstructionsCard control={control} />
           <Section title="Payment QR code">
             <Card>
               <AppText variant="small" color="secondaryText">

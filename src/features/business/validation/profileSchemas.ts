@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createIntegerSchema, createRateSchema } from '@/components/form/numberSchemas';
 import { createTextSchema, describeLengthLimit, emailSchema } from '@/components/form/textSchemas';
-import type { BusinessProfile } from '@/domain/business';
+import { formatIban, type BusinessProfile } from '@/domain/business';
 import { formatDecimalInput, type DecimalSeparator } from '@/domain/decimal';
 import { DOCUMENT_LANGUAGES } from '@/domain/language';
 import { LIMITS } from '@/domain/limits';
@@ -25,6 +25,7 @@ export function toProfileFormValues(
   return {
     ...profile,
     isTaxExempt: !chargesTax,
+    iban: formatIban(profile.iban),
     defaultTermsDays: String(profile.defaultTermsDays),
     defaultTaxRate: formatDecimalInput(profile.defaultTaxRate, separator),
     nextInvoiceSeq: String(profile.nextInvoiceSeq),
@@ -40,6 +41,8 @@ export function createBusinessDetailsSchema(): ProfileSchema {
     email: emailSchema,
     phone: createTextSchema(LIMITS.identifierLength),
     taxId: createTextSchema(LIMITS.identifierLength),
+    // The form before the first preview also shows this field.
+    paymentInstructions: createTextSchema(LIMITS.instructionsLength),
     logoPath: z.string().nullable(),
     signaturePath: z.string().nullable(),
   });

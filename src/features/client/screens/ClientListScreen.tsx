@@ -13,11 +13,11 @@ export function ClientListScreen(): ReactNode {
       icon="people-outline"
       emptyMessage="Save their details once, then pick them on any invoice or estimate."
       searchRows={searchClients}
-      renderRow={({ id, name, email }) => (
+      renderRow={({ id, name, email, address }) => (
         <CatalogCard
           graphic={<InitialsAvatar name={name} />}
           name={name}
-          detail={email}
+          detail={email ?? address}
           onPress={() => router.navigate(`/clients/${id}`)}
         />
       )}

@@ -28,8 +28,11 @@ const LISTS = {
 const LIST_KEYS = ['newRecords', 'existingRecords', 'errors'] as const;
 
 export function ImportReview({ preparedImport }: { preparedImport: PreparedImport }): ReactNode {
-  const [listKey, setListKey] = useState<keyof typeof LISTS>('newRecords');
   const errorCount = preparedImport.errors.length;
+  const hasOnlyErrors = errorCount > 0 && preparedImport.newRecords.length === 0;
+  const [listKey, setListKey] = useState<keyof typeof LISTS>(
+    hasOnlyErrors ? 'errors' : 'newRecords',
+  );
   const options = LIST_KEYS.map((key) => ({
     value: key,
     label: `${LISTS[key].label} (${preparedImport[key].length})`,

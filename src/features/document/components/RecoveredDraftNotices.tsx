@@ -9,9 +9,10 @@ import { ListItemSpacing } from '@/components/layout/PagedList';
 import type { DocumentDraft } from '@/stores/draftStore';
 import { useStores } from '@/stores/StoresProvider';
 
-function describeDraft({ kind, number, clientName }: DocumentDraft): string {
+function describeDraft({ kind, number, offeredNumber, clientName }: DocumentDraft): string {
   const recipient = clientName.trim() && `for ${clientName.trim()}`;
-  const subject = [kind, number.trim(), recipient].filter(Boolean).join(' ');
+  const name = number === offeredNumber ? `a new ${kind}` : `${kind} ${number}`.trim();
+  const subject = [name, recipient].filter(Boolean).join(' ');
   return `You have unsaved changes to ${subject}.`;
 }
 

@@ -10,11 +10,12 @@ import { useStorage } from '@/services/ServicesContext';
 import { duplicateDocument } from '@/storage/repositories/documentCopyRepository';
 import { deleteDocument } from '@/storage/repositories/documentRepository';
 import { listPayments } from '@/storage/repositories/paymentRepository';
+import { resetDocumentFilter } from '@/stores/documentFilterStore';
 import { useStores } from '@/stores/StoresProvider';
 
 import type { SaveDraft } from './useDraftSaving';
 
-type DocumentReference = Pick<DocumentSummary, 'id' | 'number'>;
+type DocumentReference = Pick<DocumentSummary, 'id' | 'kind' | 'number'>;
 
 interface DocumentActions {
   /** Resolves with the copy's id, or with null when the Paywall opens or the draft is invalid. */
@@ -25,13 +26,13 @@ interface DocumentActions {
 
 export function useDocumentActions(): DocumentActions {
   const storage = useStorage();
-  const { draftStore } = useStores();
+  const { draftStore, documentFilterStore } = useStores();
   const { requestConfirmation } = useDialogs();
   const duplicateRecord = useStorageMutation(duplicateDocument);
   const deleteRecord = useStorageMutation(deleteDocument);
 
   async function requestDuplicate(
-    { id, number }: DocumentReference,
+    { id, kind, number }: DocumentReference,
     saveDraft?: SaveDraft,
   ): Promise<string | null> {
     if (!canDuplicate(await readPremiumAccess(storage))) {
@@ -40,6 +41,7 @@ export function useDocumentActions(): DocumentActions {
     }
     if (saveDraft && !(await saveDraft())) return null;
     const copyId = await duplicateRecord(id);
+    resetDocumentFilter(documentFilterStore, kind);
     showSuccessToast(`${number} duplicated`);
     return copyId;
   }

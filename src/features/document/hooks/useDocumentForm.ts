@@ -32,12 +32,22 @@ export function listInvalidLineIndexes(errors: FieldErrors<DocumentDraft>): numb
     .filter(Number.isInteger);
 }
 
+function recoverDraft(
+  draft: DocumentDraft | undefined,
+  unchangedDraft: DocumentDraft,
+): DocumentDraft {
+  if (!draft) return unchangedDraft;
+  // Another document may have taken the offered number since the draft started.
+  const { number, offeredNumber } = unchangedDraft;
+  return draft.number === draft.offeredNumber ? { ...draft, number, offeredNumber } : draft;
+}
+
 /** Starts from the recovered draft of the document when there is one. */
 export function useDocumentForm(unchangedDraft: DocumentDraft): DocumentForm {
   const { decimalSeparator } = useServices().locale;
   const { draftStore } = useStores();
-  const [defaultValues] = useState(
-    () => draftStore.getState().drafts[unchangedDraft.id] ?? unchangedDraft,
+  const [defaultValues] = useState(() =>
+    recoverDraft(draftStore.getState().drafts[unchangedDraft.id], unchangedDraft),
   );
 
   const form = useForm<DocumentDraft, unknown, SaveDocumentRequest>({

@@ -3,9 +3,11 @@ import { useEffect, useRef } from 'react';
 import { useStorageMutation } from '@/hooks/useStorageMutation';
 import { saveDocument, type SaveDocumentRequest } from '@/storage/repositories/documentRepository';
 import { DuplicateNumberError } from '@/storage/repositories/numberingRepository';
+import { resetDocumentFilter } from '@/stores/documentFilterStore';
 import type { DocumentDraft, DraftState } from '@/stores/draftStore';
 import { useStores } from '@/stores/StoresProvider';
 
+import { isBlankLine } from '../documentDraft';
 import { setDraftFields, type DocumentForm } from './useDocumentForm';
 import type { EditorData } from './useEditorData';
 
@@ -17,12 +19,20 @@ function updateDraftStore(state: DraftState, draft: DocumentDraft, savedJson: st
   else state.storeDraft(draft);
 }
 
+/** Removes lines that were added and left empty, unless the document has no other line. */
+function removeBlankLines(form: DocumentForm): void {
+  const lines = form.getValues('lines');
+  const filledLines = lines.filter((line) => !isBlankLine(line));
+  if (filledLines.length > 0 && filledLines.length < lines.length)
+    form.setValue('lines', filledLines);
+}
+
 /** Mirrors every unsaved change into the draft store, where it survives the app being killed. */
 export function useDraftSaving(
   form: DocumentForm,
   { unchangedDraft, storedDocument }: EditorData,
 ): SaveDraft {
-  const { draftStore } = useStores();
+  const { draftStore, documentFilterStore } = useStores();
   const saveRequest = useStorageMutation(saveDocument);
   const pendingSaveRef = useRef<Promise<boolean> | null>(null);
   const savedJsonRef = useRef(JSON.stringify(unchangedDraft));
@@ -39,10 +49,16 @@ export function useDraftSaving(
 
   async function saveValidDraft(draft: DocumentDraft, request: SaveDocumentRequest): Promise<true> {
     const { clientId } = await saveRequest(request);
-    const savedFields = { clientId, createsClient: false, refreshesBusiness: false };
+    const savedFields = {
+      clientId,
+      offeredNumber: null,
+      createsClient: false,
+      refreshesBusiness: false,
+    };
     savedJsonRef.current = JSON.stringify({ ...draft, ...savedFields });
     setDraftFields(form, savedFields);
     updateDraftStore(draftStore.getState(), form.getValues(), savedJsonRef.current);
+    if (!storedDocument) resetDocumentFilter(documentFilterStore, draft.kind);
     return true;
   }
 
@@ -55,6 +71,7 @@ export function useDraftSaving(
   }
 
   async function validateAndSave(): Promise<boolean> {
+    removeBlankLines(form);
     // A copy, so that text typed while the save runs still counts as unsaved.
     const draft = structuredClone(form.getValues());
     const isUnchanged = !(draft.id in draftStore.getState().drafts);

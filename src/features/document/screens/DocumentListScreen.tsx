@@ -11,6 +11,7 @@ import { PagedList } from '@/components/layout/PagedList';
 import { useToday } from '@/hooks/TodayProvider';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listDocuments, type DocumentFilter } from '@/storage/repositories/documentListRepository';
+import { resetDocumentFilter } from '@/stores/documentFilterStore';
 import { useStores } from '@/stores/StoresProvider';
 
 import { DocumentFilters } from '../components/DocumentFilters';
@@ -64,7 +65,7 @@ export function DocumentListScreen({ backupReminder }: { backupReminder: ReactNo
         <Button
           label="Show all"
           variant="tinted"
-          onPress={() => documentFilterStore.setState({ query: '', status: 'all' })}
+          onPress={() => resetDocumentFilter(documentFilterStore, kind)}
         />
       </StateMessage>
     );

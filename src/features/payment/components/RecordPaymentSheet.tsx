@@ -19,6 +19,7 @@ import { Row } from '@/components/layout/Row';
 import type { BillingDocument } from '@/domain/document';
 import { LIMITS } from '@/domain/limits';
 import { PAYMENT_METHOD_NAMES, PAYMENT_METHODS, type Payment } from '@/domain/payment';
+import { useToday } from '@/hooks/TodayProvider';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStorageMutation } from '@/hooks/useStorageMutation';
 import { useServices } from '@/services/ServicesContext';
@@ -31,6 +32,12 @@ const METHOD_OPTIONS = PAYMENT_METHODS.map((value) => ({
   value,
   label: PAYMENT_METHOD_NAMES[value],
 }));
+
+const FUTURE_DATE_CONFIRMATION = {
+  title: 'This date is in the future',
+  message: 'The invoice will count this payment as received from now on.',
+  confirmLabel: 'Record anyway',
+};
 
 export interface PaymentEdit {
   invoice: Pick<BillingDocument, 'currency' | 'balance'>;
@@ -46,6 +53,7 @@ export function RecordPaymentSheet({
 }: PaymentEdit & { onDismiss: () => void }): ReactNode {
   const { currency, balance } = invoice;
   const { decimalSeparator } = useServices().locale;
+  const today = useToday();
   const { formatAmount } = useFormatters();
   const { requestConfirmation } = useDialogs();
   const saveRecord = useStorageMutation(savePayment);
@@ -67,6 +75,9 @@ export function RecordPaymentSheet({
   }
 
   async function confirmAndSave(editedPayment: Payment): Promise<void> {
+    const isPostdated = editedPayment.date > today && editedPayment.date !== payment.date;
+    if (isPostdated && !(await requestConfirmation(FUTURE_DATE_CONFIRMATION))) return;
+
     const increase = editedPayment.amount - (isStored ? payment.amount : 0);
     if (increase > 0 && increase > balance) {
       const isConfirmed = await requestConfirmation({

@@ -5,6 +5,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { BusinessDetailsFields } from '@/features/business/components/BusinessDetailsFields';
+import { PaymentInstructionsCard } from '@/features/business/components/PaymentInstructionsCard';
 import { ProfileForm } from '@/features/business/components/ProfileForm';
 import { createBusinessDetailsSchema } from '@/features/business/validation/profileSchemas';
 import { useStorageMutation } from '@/hooks/useStorageMutation';
@@ -44,6 +45,7 @@ function BusinessSetup({ preview }: { preview: Preview }): ReactNode {
         <>
           <Notice message="First, tell your client who this is from. You only need to do this once." />
           <BusinessDetailsFields control={control} />
+          <PaymentInstructionsCard control={control} />
         </>
       )}
     </ProfileForm>

@@ -15,13 +15,22 @@ import { spacing } from '@/theme/tokens';
 import { formatMonth, listMonths } from '../reportPeriod';
 
 const PLOT_HEIGHT = 120;
+/** A tax year that starts within a month touches 13 months. */
+const FITTING_MONTH_COUNT = 13;
 
 /** A year fits the card with initials. A longer period scrolls, and needs the year in each label. */
 function formatAxisLabel(month: string, monthCount: number): string {
   const name = formatMonth(month);
   if (monthCount <= 6) return name.slice(0, 3);
-  if (monthCount <= 13) return name.charAt(0);
+  if (monthCount <= FITTING_MONTH_COUNT) return name.charAt(0);
   return `${name.slice(0, 3)}\n${month.slice(0, 4)}`;
+}
+
+/** A period that is too long to fit starts at its first month with a figure. */
+function listChartMonths(report: CurrencyReport, period: Period): string[] {
+  const months = listMonths(period);
+  const firstIndex = months.findIndex((month) => month === report.months[0]?.month);
+  return months.slice(Math.max(0, Math.min(firstIndex, months.length - FITTING_MONTH_COUNT)));
 }
 
 export function MonthlyChart({
@@ -34,7 +43,7 @@ export function MonthlyChart({
   const { colors } = useTheme();
   const { formatAmount } = useFormatters();
   const { currency } = report;
-  const months = listMonths(period);
+  const months = listChartMonths(report, period);
   const totalsByMonth = new Map(report.months.map((totals) => [totals.month, totals]));
   const maximumAmount = Math.max(
     ...report.months.flatMap((totals) => [totals.invoiced, totals.received]),

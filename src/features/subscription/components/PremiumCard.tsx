@@ -9,7 +9,6 @@ import { Icon } from '@/components/Icon';
 import { Card } from '@/components/layout/Card';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { Row } from '@/components/layout/Row';
-import { toCalendarDate } from '@/domain/calendarDate';
 import type { PremiumAccess } from '@/domain/entitlement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/services/ServicesContext';
@@ -21,9 +20,9 @@ import { STORE_TIMEOUT_MS } from '../hooks/useSubscriptionActions';
 import { describeExportsLeft, describeStoreError, PLAN_NAMES } from '../subscriptionText';
 
 function PlanExpiry({ access }: { access: PremiumAccess }): ReactNode {
-  const { formatDate } = useFormatters();
+  const { formatTimestamp } = useFormatters();
   if (!access.isPremium || !access.plan || !access.expiresAt) return null;
-  const expiryDate = formatDate(toCalendarDate(new Date(access.expiresAt)));
+  const expiryDate = formatTimestamp(access.expiresAt);
   const expiry = access.isInGracePeriod
     ? `ended ${expiryDate}. Go online to confirm your renewal.`
     : `active until ${expiryDate}`;

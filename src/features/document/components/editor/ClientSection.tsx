@@ -9,17 +9,12 @@ import { Card } from '@/components/layout/Card';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { Row } from '@/components/layout/Row';
 import { Section } from '@/components/layout/Section';
-import type { Client } from '@/domain/client';
 import { LIMITS } from '@/domain/limits';
 import { ClientSuggestions } from '@/features/client/components/ClientSuggestions';
 
 import { ClientSummary } from './ClientSummary';
-import { toClientFields } from '../../documentDraft';
-import {
-  setDraftFields,
-  updateDefaultDeadline,
-  type DocumentForm,
-} from '../../hooks/useDocumentForm';
+import { useClientSelection, type ClientSelection } from '../../hooks/useClientSelection';
+import type { DocumentForm } from '../../hooks/useDocumentForm';
 import type { EditorData } from '../../hooks/useEditorData';
 
 const CLIENT_FIELD_NAMES = ['clientName', 'clientEmail', 'clientAddress', 'clientTaxId'] as const;
@@ -30,35 +25,30 @@ const NAME_FIELD_PROPS = {
   lengthLimit: LIMITS.nameLength,
 } as const;
 
-interface ClientFieldsProps {
+interface ClientSectionProps {
   form: DocumentForm;
   data: EditorData;
 }
 
-function setClient({ form, data: { profile } }: ClientFieldsProps, client: Client | null): void {
-  setDraftFields(form, {
-    ...toClientFields(client),
-    clientId: client?.id ?? null,
-    clientTermsDays: client?.defaultTermsDays ?? null,
-    createsClient: false,
-    language: client?.language ?? profile.defaultLanguage,
-  });
-  // The reference is the previous client's, and it is out of sight under "More options".
-  if (client === null) form.setValue('clientReference', '');
-  updateDefaultDeadline(form, profile);
+interface ClientFieldsProps extends ClientSectionProps {
+  selection: ClientSelection;
 }
 
-export function ClientSection(props: ClientFieldsProps): ReactNode {
-  const clientId = useWatch({ control: props.form.control, name: 'clientId' });
+export function ClientSection({ form, data }: ClientSectionProps): ReactNode {
+  const clientId = useWatch({ control: form.control, name: 'clientId' });
+  const selection = useClientSelection(form, data.profile);
+  const ClientFields = clientId === null ? TypedClient : SavedClient;
   return (
     <Section title="Client">
-      <Card>{clientId === null ? <TypedClient {...props} /> : <SavedClient {...props} />}</Card>
+      <Card>
+        <ClientFields form={form} data={data} selection={selection} />
+      </Card>
     </Section>
   );
 }
 
-function TypedClient(props: ClientFieldsProps): ReactNode {
-  const { form } = props;
+function TypedClient({ form, selection }: ClientFieldsProps): ReactNode {
+  const { clearedClientName } = selection;
   const hasText = useWatch({
     control: form.control,
     name: CLIENT_FIELD_NAMES,
@@ -70,14 +60,23 @@ function TypedClient(props: ClientFieldsProps): ReactNode {
         {...NAME_FIELD_PROPS}
         control={form.control}
         placeholder="Pick or type a name"
+        autoFocus={clearedClientName !== undefined}
+        onLeave={selection.selectClientByTypedName}
         renderSuggestions={(text) => (
           <ClientSuggestions
             text={text}
-            onPick={(client) => setClient(props, client)}
+            onPick={selection.selectClient}
             onCreate={() => form.setValue('createsClient', true)}
           />
         )}
       />
+      {clearedClientName ? (
+        <Button
+          label={`Keep ${clearedClientName}`}
+          variant="ghost"
+          onPress={selection.restoreClearedClient}
+        />
+      ) : null}
       {hasText && (
         <>
           <ClientDetailFields form={form} />
@@ -88,8 +87,7 @@ function TypedClient(props: ClientFieldsProps): ReactNode {
   );
 }
 
-function SavedClient(props: ClientFieldsProps): ReactNode {
-  const { form, data } = props;
+function SavedClient({ form, data, selection }: ClientFieldsProps): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
   const { errors } = useFormState({ control: form.control, name: CLIENT_FIELD_NAMES });
   if (!isEditing && CLIENT_FIELD_NAMES.some((name) => errors[name])) setIsEditing(true);
@@ -119,7 +117,7 @@ function SavedClient(props: ClientFieldsProps): ReactNode {
         <Button
           label="Change client"
           variant="tinted"
-          onPress={() => setClient(props, null)}
+          onPress={selection.clearClient}
           style={layoutStyles.grow}
         />
       </Row>

@@ -6,6 +6,8 @@ import { Notice } from '@/components/feedback/Notice';
 import { showSuccessToast } from '@/components/feedback/ToastHost';
 import { useStorageMutation } from '@/hooks/useStorageMutation';
 import { convertEstimate } from '@/storage/repositories/documentCopyRepository';
+import { resetDocumentFilter } from '@/stores/documentFilterStore';
+import { useStores } from '@/stores/StoresProvider';
 
 import type { EditorActions } from './editorActions';
 import type { EditorData } from '../../hooks/useEditorData';
@@ -18,11 +20,13 @@ export function ConversionControls({
 }: EditorActions & { data: EditorData }): ReactNode {
   const { linkedDocument, unchangedDraft } = data;
   const isEstimate = unchangedDraft.kind === 'estimate';
+  const { documentFilterStore } = useStores();
   const convertRecord = useStorageMutation(convertEstimate);
 
   async function convertToInvoice(): Promise<void> {
     if (!(await saveDraft())) return;
     const invoiceId = await convertRecord(unchangedDraft.id);
+    resetDocumentFilter(documentFilterStore, 'invoice');
     showSuccessToast('Invoice created');
     leaveScreen(() => router.replace(`/documents/${invoiceId}`));
   }

@@ -20,6 +20,7 @@ import { LinesSection } from './LinesSection';
 import { OutdatedBusinessNotice } from './OutdatedBusinessNotice';
 import { RecoveredChangesNotice } from './RecoveredChangesNotice';
 import { StoredDocumentActions } from './StoredDocumentActions';
+import { StoredStatusBadge } from './StoredStatusBadge';
 import { TotalsCard } from './TotalsCard';
 import { useDocumentForm } from '../../hooks/useDocumentForm';
 import { useDraftSaving } from '../../hooks/useDraftSaving';
@@ -39,7 +40,12 @@ export function DocumentEditor({ data }: { data: EditorData }): ReactNode {
 
   return (
     <DraftTotalsProvider form={form}>
-      <Stack.Screen options={{ title: storedDocument?.number ?? `New ${kind}` }} />
+      <Stack.Screen
+        options={{
+          title: storedDocument?.number ?? `New ${kind}`,
+          headerRight: storedDocument ? () => <StoredStatusBadge documentId={id} /> : undefined,
+        }}
+      />
       <FormScrollView control={form.control}>
         <RecoveredChangesNotice hasUnsavedChanges={hasUnsavedChanges} />
         <ConversionControls data={data} saveDraft={saveDraft} leaveScreen={leaveScreen} />

@@ -18,7 +18,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { LineNumberFields } from './LineNumberFields';
 import { SaveAsItemButton } from './SaveAsItemButton';
-import { toItemFields } from '../../documentDraft';
+import { isBlankLine, toItemFields } from '../../documentDraft';
 import type { DocumentForm } from '../../hooks/useDocumentForm';
 import { useDraftLine } from '../../hooks/useDraftLine';
 
@@ -56,9 +56,11 @@ export function LineEditor({
   }
 
   async function confirmRemoval(): Promise<void> {
-    const isBlank = line.description === '' && line.unitPrice === '';
     const title = `Remove line ${index + 1}?`;
-    if (isBlank || (await requestConfirmation({ title, confirmLabel: 'Remove', tone: 'danger' })))
+    if (
+      isBlankLine(line) ||
+      (await requestConfirmation({ title, confirmLabel: 'Remove', tone: 'danger' }))
+    )
       onRemove();
   }
 
@@ -96,6 +98,7 @@ export function LineEditor({
         name={`lines.${index}.description`}
         label="Description"
         content="paragraph"
+        autoFocus={index > 0 && isBlankLine(line)}
         placeholder="Pick an item or describe the work"
         lengthLimit={LIMITS.descriptionLength}
         renderSuggestions={(text) => <ItemSuggestions text={text} onPick={pickItem} />}

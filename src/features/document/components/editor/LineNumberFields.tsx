@@ -16,11 +16,8 @@ interface LineNumberFieldsProps {
   pricing: DraftPricing;
 }
 
-export function LineNumberFields({
-  form: { control },
-  index,
-  pricing,
-}: LineNumberFieldsProps): ReactNode {
+export function LineNumberFields({ form, index, pricing }: LineNumberFieldsProps): ReactNode {
+  const { control } = form;
   const { currency, chargesTax, pricesIncludeTax } = pricing;
   const { value: discountType, onChange } = useController({
     control,
@@ -30,15 +27,31 @@ export function LineNumberFields({
     { value: 'fixed', label: currency },
     { value: 'percent', label: '%' },
   ];
+
+  function renderNumberField(
+    field: 'quantity' | 'unitPrice' | 'taxRate' | 'discountValue',
+    label: string,
+  ): ReactNode {
+    const name = `lines.${index}.${field}` as const;
+    // An invalid number drops its line from the live total, so its error must not wait for Save.
+    function validateOnBlur(isFocused: boolean): void {
+      if (!isFocused && form.getValues(name)) void form.trigger(name);
+    }
+    return (
+      <TextField
+        control={control}
+        name={name}
+        label={label}
+        content="decimal"
+        onFocusChange={validateOnBlur}
+      />
+    );
+  }
+
   return (
     <>
       <FieldRow>
-        <TextField
-          control={control}
-          name={`lines.${index}.quantity`}
-          label="Quantity"
-          content="decimal"
-        />
+        {renderNumberField('quantity', 'Quantity')}
         <TextField
           control={control}
           name={`lines.${index}.unit`}
@@ -49,29 +62,14 @@ export function LineNumberFields({
         />
       </FieldRow>
       <FieldRow>
-        <TextField
-          control={control}
-          name={`lines.${index}.unitPrice`}
-          label={chargesTax && pricesIncludeTax ? 'Price incl. tax' : 'Unit price'}
-          content="decimal"
-        />
-        {chargesTax && (
-          <TextField
-            control={control}
-            name={`lines.${index}.taxRate`}
-            label="Tax rate (%)"
-            content="decimal"
-          />
+        {renderNumberField(
+          'unitPrice',
+          chargesTax && pricesIncludeTax ? 'Price incl. tax' : 'Unit price',
         )}
+        {chargesTax && renderNumberField('taxRate', 'Tax rate (%)')}
       </FieldRow>
       <FieldRow>
-        <TextField
-          control={control}
-          name={`lines.${index}.discountValue`}
-          label="Discount"
-          content="decimal"
-          placeholder="None"
-        />
+        {renderNumberField('discountValue', 'Discount')}
         <FieldFrame label="Discount type">
           <SegmentedTabs
             label="Discount type"

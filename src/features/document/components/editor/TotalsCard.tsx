@@ -10,12 +10,15 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useDraftTotals } from './DraftTotalsProvider';
 
 export function TotalsCard({ paid, taxName }: { paid: MinorUnits; taxName: string }): ReactNode {
-  const { currency, subtotal, taxGroups, total, deposit } = useDraftTotals();
+  const { currency, pricesIncludeTax, subtotal, taxGroups, total, deposit } = useDraftTotals();
   const { formatAmount, formatRate } = useFormatters();
   const hasTax = taxGroups.some((group) => group.taxRate !== '0');
   return (
     <Card>
-      <ValueRow label="Subtotal" value={formatAmount(subtotal, currency)} />
+      <ValueRow
+        label={hasTax && pricesIncludeTax ? 'Net amount' : 'Subtotal'}
+        value={formatAmount(subtotal, currency)}
+      />
       {hasTax &&
         taxGroups.map(({ taxRate, tax }) => (
           <ValueRow

@@ -1,3 +1,5 @@
+import { formatIban } from '@/domain/business';
+
 import type { ContentSource } from './contentSource';
 import { createQrPayload, getPaymentLink } from './qrPayload';
 import { normalizeText } from './userText';
@@ -13,7 +15,7 @@ export interface PaymentContent {
 function formatAccount({ document, labels }: ContentSource): string {
   const { accountHolder, iban, bic, upiId } = document.businessSnapshot;
   const lines = [
-    iban && `IBAN ${iban.replace(/.{4}(?=.)/g, '$& ')}`,
+    iban && `IBAN ${formatIban(iban)}`,
     iban && bic && `BIC ${bic}`,
     upiId && document.currency === 'INR' && `UPI ${upiId}`,
   ].filter(Boolean);
