@@ -20,9 +20,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
 
   useEffect(() => {
     if (!error || !viewRef.current) return;
-    AccessibilityInfo.announceForAccessibilityWithOptions(label ? `${label}: ${error}` : error, {
-      queue: true,
-    });
+    AccessibilityInfo.announceForAccessibility(label ? `${label}: ${error}` : error);
     return formScroll?.registerInvalidField(viewRef.current);
   }, [error, formScroll, label]);
 

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useNavigation } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +25,7 @@ export function PagedList<Row extends { id: string }>({
   header,
   filter,
 }: PagedListProps<Row>): ReactNode {
+  const navigation = useNavigation();
   const listRef = useRef<FlashListRef<Row>>(null);
   const paddingBottom = useSafeAreaInsets().bottom + sizes.floatingButton + spacing.xxl;
 
@@ -32,8 +34,9 @@ export function PagedList<Row extends { id: string }>({
   }, [filter]);
 
   function loadNextPage(): void {
+    if (!query.hasNextPage || !navigation.isFocused()) return;
     // Cancelling a running refetch would leave the earlier pages outdated.
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    void query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

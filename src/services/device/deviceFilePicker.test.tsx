@@ -41,12 +41,10 @@ describe('pickFile', () => {
   });
 
   it('reports the size of a file whose provider omits it', async () => {
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ uri: COPY_URI, name: 'clients.csv', lastModified: 0 }],
-      });
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: COPY_URI, name: 'clients.csv', lastModified: 0 }],
+    });
 
     expect(await deviceFilePicker.pickFile(['text/csv'])).toEqual({
       uri: COPY_URI,
@@ -71,12 +69,10 @@ describe('pickPhoto', () => {
     ['logo.heic', 'logo.heic'],
     [null, '1f2e'],
   ])('reports a photo with fileName %p as %p', async (fileName, expectedName) => {
-    jest
-      .mocked(launchImageLibraryAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ uri: COPY_URI, fileName, width: 1, height: 1 }],
-      });
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: COPY_URI, fileName, width: 1, height: 1 }],
+    });
 
     expect(await deviceFilePicker.pickPhoto()).toEqual({
       status: 'picked',

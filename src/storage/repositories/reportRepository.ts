@@ -105,7 +105,8 @@ export function listInvoiceRecords(
     `SELECT number, issueDate, dueDate, clientName, clientTaxId, clientReference, currency,
        sum(net) AS net, sum(tax) AS tax, total, paid, balance, status
      FROM ${DOCUMENTS_WITH_STATUS} JOIN tax_groups ON documentId = id
-     WHERE ${IS_INVOICE_IN_PERIOD} GROUP BY id ORDER BY issueDate, createdAt, numberKey`,
+     WHERE ${IS_INVOICE_IN_PERIOD}
+     GROUP BY issueDate, createdAt, numberKey ORDER BY issueDate, createdAt, numberKey`,
     { ...period, today },
   );
 }
