@@ -1,4 +1,9 @@
-import { formatCurrencyAmount, formatUnitPrice, toMajorUnits, toMinorUnits } from './money';
+import {
+  formatCurrencyAmount,
+  formatUnitPrice,
+  convertToMajorUnits,
+  convertToMinorUnits,
+} from './money';
 
 it.each([
   [17000, 'USD', 'en-US', '$170.00'],
@@ -19,13 +24,13 @@ it.each([
 });
 
 it('converts major units that have no exact binary form', () => {
-  expect(toMinorUnits('1.15', 'USD')).toBe(115);
+  expect(convertToMinorUnits('1.15', 'USD')).toBe(115);
 });
 
 it('refuses to round when converting to minor units', () => {
-  expect(() => toMinorUnits('1.5', 'JPY')).toThrow('at most 0 fraction digits');
+  expect(() => convertToMinorUnits('1.5', 'JPY')).toThrow('at most 0 fraction digits');
 });
 
 it('pads major units to the fraction digits of the currency', () => {
-  expect(toMajorUnits(50, 'KWD')).toBe('0.050');
+  expect(convertToMajorUnits(50, 'KWD')).toBe('0.050');
 });

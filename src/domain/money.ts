@@ -15,7 +15,7 @@ export type MinorUnits = number;
 const numberFormatters = new Map<string, Intl.NumberFormat>();
 
 /** Converts `value` in major units. Throws when it has more fraction digits than `currency`. */
-export function toMinorUnits(value: DecimalString, currency: CurrencyCode): MinorUnits {
+export function convertToMinorUnits(value: DecimalString, currency: CurrencyCode): MinorUnits {
   const { fractionDigits } = getCurrency(currency);
   const amount = new Big(value).times(10 ** fractionDigits);
   if (!amount.eq(amount.round())) {
@@ -27,7 +27,7 @@ export function toMinorUnits(value: DecimalString, currency: CurrencyCode): Mino
 }
 
 /** Returns `amount` in major units, with all of the currency's fraction digits. */
-export function toMajorUnits(amount: MinorUnits, currency: CurrencyCode): DecimalString {
+export function convertToMajorUnits(amount: MinorUnits, currency: CurrencyCode): DecimalString {
   const { fractionDigits } = getCurrency(currency);
   return new Big(`${amount}e-${fractionDigits}`).toFixed(fractionDigits);
 }
@@ -88,7 +88,7 @@ export function formatAmountInput(
   currency: CurrencyCode,
   decimalSeparator: DecimalSeparator,
 ): string {
-  return formatDecimalInput(toMajorUnits(amount, currency), decimalSeparator);
+  return formatDecimalInput(convertToMajorUnits(amount, currency), decimalSeparator);
 }
 
 /** Returns the field text for `unitPrice`, with at least the currency's fraction digits. */

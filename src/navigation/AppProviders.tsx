@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { DialogProvider } from '@/components/feedback/DialogProvider';
 import { SheetProvider } from '@/components/feedback/SheetProvider';
-import { ToastHost } from '@/components/feedback/ToastHost';
+import { ToastOverlay } from '@/components/feedback/ToastOverlay';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { createQueryClient } from '@/hooks/queryClient';
 import { TodayProvider } from '@/hooks/TodayProvider';
@@ -35,7 +35,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
                   </TodayProvider>
                 </StartupGate>
               </DialogProvider>
-              <ToastHost />
+              <ToastOverlay />
             </PreferredThemeProvider>
           </StoresProvider>
         </QueryClientProvider>

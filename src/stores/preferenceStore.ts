@@ -4,13 +4,13 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import type { TemplateId } from '@/domain/document';
 import type { PremiumAccess } from '@/domain/entitlement';
 import type { KeyValueStore } from '@/services/keyValueStore';
-import type { ThemePreference } from '@/theme/ThemeProvider';
+import type { ThemeSetting } from '@/theme/ThemeProvider';
 
 import { createPersistedStore } from './persistedStore';
 
 /** The settings of this phone, which no backup contains. */
 export interface PreferenceState {
-  theme: ThemePreference;
+  theme: ThemeSetting;
   lastTemplateId: TemplateId;
   lastBackupDate: CalendarDate | null;
   /** The first change since the last backup, or the last dismissal of the backup reminder. */

@@ -5,7 +5,7 @@ import { Appearance, useColorScheme } from 'react-native';
 
 import { darkColors, lightColors, type ThemeColors } from './colors';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+export type ThemeSetting = 'system' | 'light' | 'dark';
 
 interface Theme {
   colorScheme: 'light' | 'dark';
@@ -18,7 +18,7 @@ const DARK_THEME: Theme = { colorScheme: 'dark', colors: darkColors };
 const ThemeContext = createContext(LIGHT_THEME);
 
 interface ThemeProviderProps {
-  preference: ThemePreference;
+  preference: ThemeSetting;
   children: ReactNode;
 }
 

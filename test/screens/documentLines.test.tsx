@@ -191,6 +191,16 @@ it('saves a typed line as an item', async () => {
   expect(queryButton('Save as item')).toBeNull();
 });
 
+it('asks before it saves a second item with the same name', async () => {
+  await insertItem(services, { name: 'Call-out' });
+  await renderApp(services, '/documents/new');
+  await fillFields({ Description: 'call-out', 'Unit price': '60' });
+
+  await pressButton('Save as item');
+
+  expect(screen.getByText('You already have an item called Call-out')).toBeOnTheScreen();
+});
+
 it('re-renders only the edited line and the totals on a keystroke', async () => {
   await openInvoiceWithLines(12);
   await pressButton(/^Line 2,/);

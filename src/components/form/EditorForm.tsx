@@ -5,7 +5,7 @@ import { Button } from '../Button';
 import { FormScrollView } from './FormScrollView';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 import { useDialogs } from '../feedback/dialogContext';
-import { showSuccessToast } from '../feedback/ToastHost';
+import { showSuccessToast } from '../feedback/ToastOverlay';
 import { BottomBar } from '../layout/BottomBar';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Row } from '../layout/Row';

@@ -13,8 +13,8 @@ import { LIMITS } from '@/domain/limits';
 import {
   formatCurrencyAmount,
   formatDecimal,
-  toMajorUnits,
-  toMinorUnits,
+  convertToMajorUnits,
+  convertToMinorUnits,
   type MinorUnits,
 } from '@/domain/money';
 
@@ -87,7 +87,7 @@ function createMoneySchema(
   currency: CurrencyCode,
   rules: DecimalRules,
 ): FieldSchema<DecimalString> {
-  const maximum = Number(toMajorUnits(LIMITS.amount, currency));
+  const maximum = Number(convertToMajorUnits(LIMITS.amount, currency));
   return createDecimalSchema(separator, rules, /^\p{Sc}|\p{Sc}$/u).refine(
     (value) => Number(value) <= maximum,
     { error: () => describeAmountLimit(currency) },
@@ -117,7 +117,7 @@ export function createAmountSchema(
 ): FieldSchema<MinorUnits> {
   const { fractionDigits } = getCurrency(currency);
   return createMoneySchema(separator, currency, { fractionDigits }).transform((value) =>
-    toMinorUnits(value, currency),
+    convertToMinorUnits(value, currency),
   );
 }
 

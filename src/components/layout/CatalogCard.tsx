@@ -11,11 +11,18 @@ interface CatalogCardProps {
   graphic: ReactNode;
   name: string;
   detail: string | null;
+  detailLineCount?: number;
   onPress: () => void;
 }
 
 /** A client or an item in its list. */
-export function CatalogCard({ graphic, name, detail, onPress }: CatalogCardProps): ReactNode {
+export function CatalogCard({
+  graphic,
+  name,
+  detail,
+  detailLineCount = 1,
+  onPress,
+}: CatalogCardProps): ReactNode {
   return (
     <TouchableCard aria-label={detail ? `${name}, ${detail}` : name} onPress={onPress}>
       <Row>
@@ -25,7 +32,7 @@ export function CatalogCard({ graphic, name, detail, onPress }: CatalogCardProps
             {name}
           </AppText>
           {detail ? (
-            <AppText variant="small" color="secondaryText" numberOfLines={1}>
+            <AppText variant="small" color="secondaryText" numberOfLines={detailLineCount}>
               {detail}
             </AppText>
           ) : null}

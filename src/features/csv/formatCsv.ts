@@ -6,7 +6,7 @@ import { countFractionDigits, formatDecimalInput } from '@/domain/decimal';
 import { DOCUMENT_STATUS_NAMES } from '@/domain/document';
 import type { Item } from '@/domain/item';
 import { LANGUAGE_NAMES } from '@/domain/language';
-import { toMajorUnits } from '@/domain/money';
+import { convertToMajorUnits } from '@/domain/money';
 import { PAYMENT_METHOD_NAMES } from '@/domain/payment';
 import type { InvoiceRecord, PaymentRecord } from '@/domain/report';
 
@@ -69,11 +69,11 @@ export function formatInvoicesCsv(rows: InvoiceRecord[]): string {
     'Client tax ID': (invoice) => invoice.clientTaxId,
     'Client reference': (invoice) => invoice.clientReference,
     Currency: (invoice) => invoice.currency,
-    Net: (invoice) => toMajorUnits(invoice.net, invoice.currency),
-    Tax: (invoice) => toMajorUnits(invoice.tax, invoice.currency),
-    Total: (invoice) => toMajorUnits(invoice.total, invoice.currency),
-    Paid: (invoice) => toMajorUnits(invoice.paid, invoice.currency),
-    Balance: (invoice) => toMajorUnits(invoice.balance, invoice.currency),
+    Net: (invoice) => convertToMajorUnits(invoice.net, invoice.currency),
+    Tax: (invoice) => convertToMajorUnits(invoice.tax, invoice.currency),
+    Total: (invoice) => convertToMajorUnits(invoice.total, invoice.currency),
+    Paid: (invoice) => convertToMajorUnits(invoice.paid, invoice.currency),
+    Balance: (invoice) => convertToMajorUnits(invoice.balance, invoice.currency),
     Status: (invoice) => DOCUMENT_STATUS_NAMES[invoice.status],
   });
 }
@@ -84,7 +84,7 @@ export function formatPaymentsCsv(rows: PaymentRecord[]): string {
     'Invoice number': (payment) => payment.invoiceNumber,
     Client: (payment) => payment.clientName,
     Currency: (payment) => payment.currency,
-    Amount: (payment) => toMajorUnits(payment.amount, payment.currency),
+    Amount: (payment) => convertToMajorUnits(payment.amount, payment.currency),
     Method: (payment) => PAYMENT_METHOD_NAMES[payment.method],
     Note: (payment) => payment.note,
   });

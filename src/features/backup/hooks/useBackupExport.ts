@@ -1,5 +1,5 @@
 import { useDialogs } from '@/components/feedback/dialogContext';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { useShareSheetWait } from '@/components/feedback/useShareSheetWait';
 import { useToday } from '@/hooks/TodayProvider';
 import type { FileExportMethod } from '@/services/fileExporter';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useDialogs } from '@/components/feedback/dialogContext';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { LIMITS } from '@/domain/limits';
 import { useStorageMutation } from '@/hooks/useStorageMutation';
 import type { PickedFile } from '@/services/filePicker';

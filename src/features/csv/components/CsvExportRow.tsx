@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useDialogs } from '@/components/feedback/dialogContext';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { useShareSheetWait } from '@/components/feedback/useShareSheetWait';
 import { MenuRow } from '@/components/layout/MenuCard';
 import { useServices, useStorage } from '@/services/ServicesContext';

@@ -4,7 +4,7 @@ import { isCurrencyCode, type CurrencyCode } from '@/domain/currency';
 import type { DecimalString } from '@/domain/decimal';
 import { createLineDescription } from '@/domain/item';
 import { LIMITS } from '@/domain/limits';
-import { toMajorUnits } from '@/domain/money';
+import { convertToMajorUnits } from '@/domain/money';
 
 import { createCellError, getCell, type Cell } from './cell';
 import { isCurrencyMark, isMarkOfCurrency } from './currencyMarks';
@@ -54,7 +54,7 @@ export function parseUnitPrice(
       `is not in ${currency}. Put the code of its currency in a column headed “Currency”.`,
     );
   }
-  const maximumPrice = toMajorUnits(LIMITS.amount, currency);
+  const maximumPrice = convertToMajorUnits(LIMITS.amount, currency);
   if (new Big(unitPrice).gt(maximumPrice)) {
     throw createCellError(cell, `is more than the limit of ${maximumPrice}.`);
   }

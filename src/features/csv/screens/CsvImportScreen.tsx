@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { StateMessage } from '@/components/feedback/StateMessage';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { formatCount } from '@/domain/countText';

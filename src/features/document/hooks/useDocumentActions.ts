@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useDialogs } from '@/components/feedback/dialogContext';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { formatCount } from '@/domain/countText';
 import type { DocumentSummary } from '@/domain/document';
 import { canDuplicate, readPremiumAccess } from '@/features/subscription/premiumGates';

@@ -18,6 +18,7 @@ export function ItemCard({ item }: { item: Item }): ReactNode {
       graphic={<IconTile name="pricetag-outline" size={44} />}
       name={item.name}
       detail={details}
+      detailLineCount={2}
       onPress={() => router.navigate(`/items/${item.id}`)}
     />
   );

@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { useDialogs } from '@/components/feedback/dialogContext';
 import { Sheet } from '@/components/feedback/Sheet';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { ChipGroup } from '@/components/form/ChipGroup';
 import { DATE_INPUT_WIDTH, DateInput } from '@/components/form/DateInput';
 import { FieldFrame } from '@/components/form/FieldFrame';

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
 import { useRef } from 'react';
 
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { useShareSheetWait } from '@/components/feedback/useShareSheetWait';
 import { createPdfFileName } from '@/domain/fileName';
 import { canExport } from '@/features/subscription/premiumGates';

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { useDialogs } from '@/components/feedback/dialogContext';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { StateMessage } from '@/components/feedback/StateMessage';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import type { SubscriptionPlan } from '@/domain/entitlement';
 import { useCloseScreen } from '@/hooks/useCloseScreen';

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { FormScrollView } from '@/components/form/FormScrollView';
 import { TextField } from '@/components/form/TextField';
 import { emailSchema } from '@/components/form/textSchemas';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { useStorageMutation } from '@/hooks/useStorageMutation';
 import { convertEstimate } from '@/storage/repositories/documentCopyRepository';
 import { resetDocumentFilter } from '@/stores/documentFilterStore';

@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { Row } from '@/components/layout/Row';

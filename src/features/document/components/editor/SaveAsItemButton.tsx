@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { useDialogs } from '@/components/feedback/dialogContext';
-import { showSuccessToast } from '@/components/feedback/ToastHost';
+import { showSuccessToast } from '@/components/feedback/ToastOverlay';
 import { describeLengthLimit } from '@/components/form/textSchemas';
 import { splitLineDescription, type Item } from '@/domain/item';
 import { LIMITS } from '@/domain/limits';
+import { normalizeSearchText } from '@/domain/searchText';
 import { useStorageMutation } from '@/hooks/useStorageMutation';
-import { useServices } from '@/services/ServicesContext';
-import { saveItem } from '@/storage/repositories/itemRepository';
+import { useStorage } from '@/services/ServicesContext';
+import { saveItem, suggestItems } from '@/storage/repositories/itemRepository';
 
 import type { DraftLine } from '../../hooks/useDraftLine';
 import { lineTextSchema } from '../../validation/documentSchema';
@@ -23,8 +24,8 @@ export function SaveAsItemButton({
   draftLine: { line, numbers, pricing },
   onSave,
 }: SaveAsItemButtonProps): ReactNode {
-  const { generateId } = useServices();
-  const { showMessage } = useDialogs();
+  const { database, generateId } = useStorage();
+  const { showMessage, requestConfirmation } = useDialogs();
   const saveRecord = useStorageMutation(saveItem);
   const lineText = lineTextSchema.safeParse(line).data;
   if (line.itemId !== null || !lineText || !numbers) return null;
@@ -42,6 +43,11 @@ export function SaveAsItemButton({
     if (item.name.length > LIMITS.nameLength) {
       const message = `The first line of the description becomes the item’s name. ${describeLengthLimit(LIMITS.nameLength)}`;
       return showMessage({ title: 'This name is too long', message });
+    }
+    const [bestMatch] = await suggestItems(database, item.name);
+    if (bestMatch && normalizeSearchText(bestMatch.name) === normalizeSearchText(item.name)) {
+      const title = `You already have an item called ${bestMatch.name}`;
+      if (!(await requestConfirmation({ title, confirmLabel: 'Add another' }))) return;
     }
     const id = generateId();
     await saveRecord({ ...item, id });

@@ -1,6 +1,6 @@
 import type { BusinessSnapshot } from '@/domain/business';
 import type { BillingDocument } from '@/domain/document';
-import { toMajorUnits } from '@/domain/money';
+import { convertToMajorUnits } from '@/domain/money';
 
 // The limits of EPC069-12. The amount is in cents.
 const SEPA_MAX_AMOUNT = 99_999_999_999;
@@ -46,7 +46,7 @@ function createSepaPayload(invoice: BillingDocument): string | null {
       BIC_PATTERN.test(business.bic) ? business.bic : '',
       payeeName,
       business.iban,
-      `EUR${toMajorUnits(balance, 'EUR')}`,
+      `EUR${convertToMajorUnits(balance, 'EUR')}`,
       '', // Purpose code
       '', // Structured reference
       toSingleLine(invoice.number),
@@ -61,7 +61,7 @@ function createUpiPayload(invoice: BillingDocument): string | null {
   const parameters = [
     `pa=${business.upiId}`,
     `pn=${encodeURIComponent(getPayeeName(business))}`,
-    `am=${toMajorUnits(invoice.balance, 'INR')}`,
+    `am=${convertToMajorUnits(invoice.balance, 'INR')}`,
     'cu=INR',
     `tn=${encodeURIComponent(toSingleLine(invoice.number))}`,
   ];

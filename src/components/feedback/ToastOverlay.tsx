@@ -35,7 +35,7 @@ const toastConfig: ToastConfig = {
   success: ({ text1 }) => (text1 ? <SuccessToast message={text1} /> : null),
 };
 
-export function ToastHost(): ReactNode {
+export function ToastOverlay(): ReactNode {
   const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_BAR_CLEARANCE;
   return (
     <Toast
