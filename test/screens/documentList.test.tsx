@@ -58,6 +58,17 @@ it('does not apply a status chip to estimates', async () => {
   expect(screen.queryByRole('radio')).toBeNull();
 });
 
+it('loads the next page at the end of the list', async () => {
+  for (let count = 0; count < 35; count += 1) await insertInvoice(services);
+  await renderApp(services);
+
+  fireEvent(getButton(/INV-0035/), 'endReached');
+  await advanceTime();
+
+  const list = screen.UNSAFE_root.find((node) => node.props.onEndReached);
+  expect(list.props.data).toHaveLength(35);
+});
+
 describe('status', () => {
   it('turns overdue at midnight on an open screen', async () => {
     await insertInvoice(services, { dueDate: '2027-03-01' });

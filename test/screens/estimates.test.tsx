@@ -105,3 +105,16 @@ it('logs no payment on conversion, and offers the deposit instead', async () => 
   expect(screen.getByLabelText('Balance due $1,000.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('500.00');
 });
+
+it('does not prefill the deposit after the invoice changes currency', async () => {
+  const estimate = await insertEstimate(services, { deposit: { type: 'fixed', amount: 5000 } });
+  await renderApp(services, `/documents/${estimate.id}`);
+  await pressButton('Convert to invoice');
+  await pressButton('Currency, USD');
+  await fillFields({ Search: 'yen' });
+  await selectOption('JPY, Yen');
+
+  await openPaymentSheet('Record deposit');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
